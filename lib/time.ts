@@ -1,0 +1,43 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const MINUTES_PER_DAY = 24 * 60;
+
+/** A calendar date as the number of days since 1970-01-01. It has no time zone. */
+export type EpochDay = number;
+
+/** A half-open interval `[start, end)` in epoch milliseconds. */
+export interface Interval {
+  start: number;
+  end: number;
+}
+
+/** A run of consecutive calendar dates. */
+export interface DayRange {
+  firstDay: EpochDay;
+  dayCount: number;
+}
+
+export function parseIsoDate(isoDate: string): EpochDay {
+  return Date.parse(isoDate) / DAY_MS;
+}
+
+export function toIsoDate(day: EpochDay): string {
+  return toIsoInstant(day * DAY_MS).slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function toIsoInstant(time: number): string {
+  return new Date(time).toISOString();
+}
+
+export function listDays({ firstDay, dayCount }: DayRange): EpochDay[] {
+  return Array.from({ length: dayCount }, (_, index) => firstDay + index);
+}
+
+export function containsTime(interval: Interval, time: number): boolean {
+  return time >= interval.start && time < interval.end;
+}
+
+export function overlapsInterval(first: Interval, second: Interval): boolean {
+  return first.start < second.end && second.start < first.end;
+}
