@@ -30,7 +30,7 @@ export const forecastReplySchema = z.object({
   /** A caveat about the source, which the app shows wherever it shows this forecast. */
   notice: z.string().optional(),
   /** Starts with the UTC hour that contains the mark's midnight. */
-  hours: z.array(hourForecastSchema),
+  hours: z.array(hourForecastSchema).min(1),
 });
 
 export type HourForecast = z.infer<typeof hourForecastSchema>;

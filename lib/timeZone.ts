@@ -66,15 +66,21 @@ export function getLocalNoon(zone: TimeZone, day: EpochDay): number {
   return fromWallTime(zone, day * DAY_MS + 12 * HOUR_MS);
 }
 
+export interface ClockHour extends Interval {
+  /** The wall clock at `start`, in minutes since midnight. */
+  minuteOfDay: number;
+}
+
 /** The day's local clock hours: 23 or 25 of them when the clocks change. */
-export function listClockHours(zone: TimeZone, day: EpochDay): Interval[] {
+export function listClockHours(zone: TimeZone, day: EpochDay): ClockHour[] {
   const dayInterval = getDayInterval(zone, day);
-  const hours: Interval[] = [];
+  const hours: ClockHour[] = [];
   let start = dayInterval.start;
   while (start < dayInterval.end) {
+    const minuteOfDay = (toWallTime(zone, start) - day * DAY_MS) / MINUTE_MS;
     // Ending at the next top of the hour keeps alignment after Lord Howe's 30-minute change.
-    const end = start + HOUR_MS - (toWallTime(zone, start) % HOUR_MS);
-    hours.push({ start, end });
+    const end = start + (60 - (minuteOfDay % 60)) * MINUTE_MS;
+    hours.push({ start, end, minuteOfDay });
     start = end;
   }
   return hours;

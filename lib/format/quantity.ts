@@ -1,0 +1,41 @@
+import { roundTo } from '../math';
+import type { Unit } from '../units';
+
+export const MISSING_VALUE = '–';
+
+const MINUS_SIGN = '−';
+
+type OptionalValue = number | null | undefined;
+
+export interface QuantityFormat {
+  symbol: string;
+  convert: (value: number) => number;
+  /** The number alone, as in "8.2"; a dash if the value is missing. */
+  formatNumber: (value: OptionalValue, decimals?: number) => string;
+  /** The number and its unit, as in "8.2 m"; a dash if the value is missing. */
+  format: (value: OptionalValue, decimals?: number) => string;
+}
+
+export function formatDecimal(value: number, decimals: number): string {
+  const rounded = roundTo(value, decimals);
+  return rounded < 0 ? MINUS_SIGN + (-rounded).toFixed(decimals) : rounded.toFixed(decimals);
+}
+
+export function createQuantityFormat(unit: Unit): QuantityFormat {
+  const { symbol, scale, offset = 0 } = unit;
+  const suffix = symbol.startsWith('°') ? symbol : ` ${symbol}`;
+
+  function convert(value: number): number {
+    return value * scale + offset;
+  }
+
+  function formatNumber(value: OptionalValue, decimals = unit.decimals): string {
+    return typeof value === 'number' ? formatDecimal(convert(value), decimals) : MISSING_VALUE;
+  }
+
+  function format(value: OptionalValue, decimals = unit.decimals): string {
+    return typeof value === 'number' ? formatNumber(value, decimals) + suffix : MISSING_VALUE;
+  }
+
+  return { symbol, convert, formatNumber, format };
+}

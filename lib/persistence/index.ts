@@ -1,0 +1,3 @@
+export * from './keyValueStorage';
+export * from './tableStore';
+export * from './valueStore';
