@@ -1,0 +1,4 @@
+export * from './ChoiceField';
+export * from './FieldFrame';
+export * from './fieldProps';
+export * from './TextField';

@@ -1,0 +1,18 @@
+import { Pressable, View, type PressableProps, type ViewProps } from 'react-native';
+import { mergeClasses } from '~/lib/mergeClasses';
+
+const CARD_CLASSES = 'rounded-2xl border border-border bg-card p-4';
+
+export function Card({ className, ...props }: ViewProps) {
+  return <View className={mergeClasses(CARD_CLASSES, className)} {...props} />;
+}
+
+export function PressableCard({ className, ...props }: PressableProps) {
+  return (
+    <Pressable
+      role='button'
+      className={mergeClasses(CARD_CLASSES, 'active:bg-muted', className)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import * as ToggleGroup from '@rn-primitives/toggle-group';
+import type { LucideIcon } from 'lucide-react-native';
+import { mergeClasses } from '~/lib/mergeClasses';
+import { Icon } from './icon';
+import { Text } from './text';
+
+export interface Choice<Value extends string> {
+  value: Value;
+  label: string;
+  /** Read by screen readers in place of an abbreviated `label`. */
+  accessibleName?: string;
+  icon?: LucideIcon;
+}
+
+interface ChoiceItemProps {
+  choice: Choice<string>;
+  isSelected: boolean;
+  role: 'radio' | 'button';
+}
+
+function ChoiceItem({ choice, isSelected, role }: ChoiceItemProps) {
+  return (
+    <ToggleGroup.Item
+      value={choice.value}
+      role={role}
+      aria-label={choice.accessibleName}
+      className={mergeClasses(
+        'min-h-11 min-w-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-xl border px-3 py-1 active:opacity-70',
+        isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
+      )}
+    >
+      {choice.icon && (
+        <Icon as={choice.icon} size={16} color={isSelected ? 'primary-foreground' : 'foreground'} />
+      )}
+      <Text variant='label' className={isSelected ? 'shrink text-primary-foreground' : 'shrink'}>
+        {choice.label}
+      </Text>
+    </ToggleGroup.Item>
+  );
+}
+
+export interface ChoiceGroupProps<Value extends string, Selection = Value> {
+  /** The group's accessible name. */
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: Selection;
+  onChange: (value: Selection) => void;
+}
+
+const GROUP_CLASSES = 'flex-row flex-wrap gap-2';
+
+/** Picks exactly one choice. */
+export function ChoiceGroup<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+}: ChoiceGroupProps<Value>) {
+  function handleValueChange(nextValue: string | undefined) {
+    const choice = choices.find(candidate => candidate.value === nextValue);
+    if (choice) onChange(choice.value);
+  }
+
+  return (
+    <ToggleGroup.Root
+      type='single'
+      role='radiogroup'
+      aria-label={label}
+      value={value}
+      onValueChange={handleValueChange}
+      className={GROUP_CLASSES}
+    >
+      {choices.map(choice => (
+        <ChoiceItem
+          key={choice.value}
+          role='radio'
+          choice={choice}
+          isSelected={choice.value === value}
+        />
+      ))}
+    </ToggleGroup.Root>
+  );
+}
+
+/** Picks any number of choices, and reports them in the order of `choices`. */
+export function MultiChoiceGroup<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+}: ChoiceGroupProps<Value, Value[]>) {
+  function handleValueChange(nextValues: string[]) {
+    onChange(choices.map(choice => choice.value).filter(item => nextValues.includes(item)));
+  }
+
+  return (
+    <ToggleGroup.Root
+      type='multiple'
+      aria-label={label}
+      value={value}
+      onValueChange={handleValueChange}
+      className={GROUP_CLASSES}
+    >
+      {choices.map(choice => (
+        <ChoiceItem
+          key={choice.value}
+          role='button'
+          choice={choice}
+          isSelected={value.includes(choice.value)}
+        />
+      ))}
+    </ToggleGroup.Root>
+  );
+}

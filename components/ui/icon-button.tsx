@@ -1,0 +1,38 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { Pressable, type PressableProps } from 'react-native';
+import { mergeClasses } from '~/lib/mergeClasses';
+import { Icon, type IconProps } from './icon';
+
+export interface IconButtonProps
+  extends Omit<PressableProps, 'children'>, Pick<IconProps, 'color' | 'isFilled'> {
+  icon: LucideIcon;
+  /** The accessible name. */
+  label: string;
+  isOutlined?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  color,
+  isFilled,
+  isOutlined,
+  className,
+  ...props
+}: IconButtonProps) {
+  return (
+    <Pressable
+      role='button'
+      aria-label={label}
+      className={mergeClasses(
+        'h-11 w-11 items-center justify-center rounded-full active:bg-muted',
+        isOutlined && 'border border-border bg-card',
+        props.disabled && 'opacity-40',
+        className,
+      )}
+      {...props}
+    >
+      <Icon as={icon} color={color} isFilled={isFilled} size={isOutlined ? 20 : 22} />
+    </Pressable>
+  );
+}

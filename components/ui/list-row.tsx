@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+import { mergeClasses } from '~/lib/mergeClasses';
+import { Icon } from './icon';
+import { Text } from './text';
+
+export interface ListRowProps extends Omit<PressableProps, 'children'> {
+  title: string;
+  description?: string;
+  icon?: LucideIcon;
+  trailing?: ReactNode;
+  /** Makes the row one option of a radio group. */
+  isSelected?: boolean;
+}
+
+export function ListRow({
+  title,
+  description,
+  icon,
+  trailing,
+  isSelected,
+  className,
+  ...props
+}: ListRowProps) {
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      className={mergeClasses(
+        'min-h-12 flex-row items-center gap-3 rounded-xl px-3 py-2 active:bg-muted',
+        isSelected && 'bg-accent',
+        className,
+      )}
+      {...props}
+    >
+      {icon && <Icon as={icon} color='primary' />}
+      <View className='flex-1'>
+        <Text variant='strong'>{title}</Text>
+        {description !== undefined && <Text variant='detail'>{description}</Text>}
+      </View>
+      {trailing}
+      {isSelected && <Icon as={Check} color='primary' />}
+    </Pressable>
+  );
+}

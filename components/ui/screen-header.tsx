@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { mergeClasses } from '~/lib/mergeClasses';
+import { Heading } from './heading';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** The menu, back or close button. */
+  leading?: ReactNode;
+  /** Actions at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, leading, children }: ScreenHeaderProps) {
+  return (
+    <View
+      className={mergeClasses('min-h-14 flex-row items-center gap-1 px-2 py-1', !leading && 'pl-4')}
+    >
+      {leading}
+      <View className='flex-1'>
+        <Heading level={1} numberOfLines={2}>
+          {title}
+        </Heading>
+        {subtitle}
+      </View>
+      {children}
+    </View>
+  );
+}

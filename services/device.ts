@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
+import { Appearance } from 'react-native';
+import type { ColorScheme } from '~/lib/theme/palette';
+
+export interface CalendarPreferences {
+  uses24HourClock: boolean;
+  /** 0 is Sunday, as in `Date.prototype.getDay`. */
+  firstWeekday: number;
+}
+
+export interface Device {
+  createId: () => string;
+  getCalendarPreferences: () => CalendarPreferences;
+  /** Themes the keyboard, pickers and other system views. */
+  setColorScheme: (scheme: ColorScheme | 'system') => void;
+}
+
+const MONDAY = 1;
+
+export const nativeDevice: Device = {
+  createId: () => randomUUID(),
+
+  getCalendarPreferences() {
+    const [{ uses24hourClock, firstWeekday }] = getCalendars();
+    return {
+      uses24HourClock: uses24hourClock ?? true,
+      // expo-localization numbers Sunday as 1.
+      firstWeekday: firstWeekday === null ? MONDAY : firstWeekday - 1,
+    };
+  },
+
+  setColorScheme: scheme => Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+};

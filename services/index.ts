@@ -1,0 +1,18 @@
+import type { KeyValueStorage } from '~/lib/persistence';
+import type { Backend } from './backend';
+import type { Clock } from './clock';
+import type { Device } from './device';
+import type { FileService } from './files';
+import type { NetworkMonitor } from './network';
+
+/** Everything outside the app. An entry point hands these to `<App>`. */
+export interface Services {
+  backend: Backend;
+  /** How much of `storage` cached replies may fill, in characters. */
+  cacheBudgetChars: number;
+  clock: Clock;
+  device: Device;
+  files: FileService;
+  network: NetworkMonitor;
+  storage: KeyValueStorage;
+}
