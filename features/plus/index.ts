@@ -1,0 +1,2 @@
+export * from './hooks/useTierLimits';
+export * from './model/tier';
