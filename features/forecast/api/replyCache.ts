@@ -1,0 +1,106 @@
+import { parseJson } from '~/lib/parseJson';
+import type { KeyValueStorage } from '~/lib/persistence';
+import { createTaskQueue } from '~/lib/taskQueue';
+import { createTimeZone, getDayStart, getLocalDay } from '~/lib/timeZone';
+import type { CacheEntry } from '../model/cacheEntry';
+import { ENDPOINTS, type Endpoint, type Replies } from '../model/endpoint';
+import type { ReplyRequest } from '../model/replyRequest';
+import { findBestEntry, findNextEviction, isProtected, isSuperseded } from '../util/cachePolicy';
+import { getSource } from '../util/createSiteRequests';
+import { createCacheStorage } from './cacheStorage';
+import { createPinnedSites } from './pinnedSites';
+
+/** Bounds the list of keys, which is read at start-up, however small the replies are. */
+const MAX_ENTRY_COUNT = 600;
+
+export interface CachedReply<Name extends Endpoint> {
+  entry: CacheEntry;
+  reply: Replies[Name];
+}
+
+export type ReplyCache = ReturnType<typeof createReplyCache>;
+
+/** The backend's replies in storage, within `budgetChars`. None of its functions rejects. */
+export function createReplyCache(keyValueStorage: KeyValueStorage, budgetChars: number) {
+  const storage = createCacheStorage(keyValueStorage);
+  const pinnedSites = createPinnedSites(keyValueStorage);
+  const enqueueTask = createTaskQueue();
+
+  async function load(): Promise<void> {
+    await Promise.all([storage.loadIndex(), pinnedSites.loadPins()]);
+  }
+
+  /** `current` is returned as it is, with no read, if it is still the best entry. */
+  async function readReply<Name extends Endpoint>(
+    request: ReplyRequest<Name>,
+    now: number,
+    current?: CachedReply<Name>,
+  ): Promise<CachedReply<Name> | undefined> {
+    const entries = current ? [current.entry, ...storage.listEntries()] : storage.listEntries();
+    const entry = findBestEntry(entries, request, now);
+    if (!entry || entry === current?.entry) return current;
+
+    let text: string | null;
+    try {
+      text = await storage.readText(entry);
+    } catch {
+      return current;
+    }
+    const reply = parseJson(text, ENDPOINTS[request.endpoint].schema);
+    if (reply) return { entry, reply };
+    await storage.removeEntry(entry);
+    return readReply(request, now, current);
+  }
+
+  /** Removes the least valuable entry, and returns whether there was one to remove. */
+  async function evictEntry({ includeProtected }: { includeProtected: boolean }): Promise<boolean> {
+    const pinnedSources = pinnedSites.getSources();
+    const entry = findNextEviction(storage.listEntries(), pinnedSources);
+    if (!entry || (!includeProtected && isProtected(entry, pinnedSources))) return false;
+    await storage.removeEntry(entry);
+    return true;
+  }
+
+  function isOverBudget(): boolean {
+    const entries = storage.listEntries();
+    const charCount = entries.reduce((sum, entry) => sum + entry.charCount, 0);
+    return charCount > budgetChars || entries.length > MAX_ENTRY_COUNT;
+  }
+
+  async function saveEntry(entry: CacheEntry, text: string): Promise<void> {
+    try {
+      await storage.writeText(entry, text);
+    } catch {
+      if (await evictEntry({ includeProtected: false })) await saveEntry(entry, text);
+      return;
+    }
+    for (const other of storage.listEntries()) {
+      if (other !== entry && isSuperseded(other, entry)) await storage.removeEntry(other);
+    }
+    while (isOverBudget()) await evictEntry({ includeProtected: true });
+  }
+
+  /** Returns the reply with its entry even if storage had no room for it. */
+  async function writeReply<Name extends Endpoint>(
+    request: ReplyRequest<Name>,
+    reply: Replies[Name],
+    fetchedAt: number,
+  ): Promise<CachedReply<Name>> {
+    const text = JSON.stringify(reply);
+    const zone = createTimeZone(reply.zone);
+    const firstDay = request.firstDay ?? getLocalDay(zone, fetchedAt);
+    const entry: CacheEntry = {
+      endpoint: request.endpoint,
+      source: getSource(request),
+      firstDay,
+      dayCount: request.dayCount,
+      start: getDayStart(zone, firstDay),
+      fetchedAt,
+      charCount: text.length,
+    };
+    await enqueueTask(() => saveEntry(entry, text));
+    return { entry, reply };
+  }
+
+  return { load, readReply, writeReply, evictEntry, pinSite: pinnedSites.pinSite };
+}

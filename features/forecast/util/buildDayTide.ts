@@ -1,0 +1,62 @@
+import {
+  classifyTideSize,
+  type HourTide,
+  type TideSize,
+  type TideTurn,
+} from '~/features/conditions';
+import { findFirstIndex, sliceSorted } from '~/lib/sortedArray';
+import { getDailyRangeM, getHeightAt, type TideCurve } from '~/lib/tideCurve';
+import { overlapsInterval, type Interval } from '~/lib/time';
+
+export interface TideSeries {
+  curve: TideCurve;
+  meanRangeM: number;
+  /** Both lists are in order of time. */
+  turns: TideTurn[];
+  slacks: Interval[];
+}
+
+export interface DayTide {
+  turns: TideTurn[];
+  rangeM: number;
+  size: TideSize | null;
+  getHourTide: (hour: Interval) => HourTide | null;
+}
+
+const NEARBY_TURNS_PER_SIDE = 2;
+
+/** `null` if the series does not cover the day. */
+export function buildDayTide(series: TideSeries, day: Interval, localNoon: number): DayTide | null {
+  const { curve, turns } = series;
+  const rangeM = getDailyRangeM(curve, localNoon);
+  if (rangeM === null) return null;
+  const size = classifyTideSize(rangeM, series.meanRangeM);
+  const firstTurnIndex = findFirstIndex(turns, turn => turn.time >= day.start);
+  const slacks = sliceSorted(
+    series.slacks,
+    slack => slack.end > day.start,
+    slack => slack.start >= day.end,
+  );
+
+  function getHourTide(hour: Interval): HourTide | null {
+    const heightM = getHeightAt(curve, hour.start);
+    if (heightM === null) return null;
+    const middle = (hour.start + hour.end) / 2;
+    let nextIndex = firstTurnIndex;
+    while ((turns[nextIndex]?.time ?? Infinity) <= middle) nextIndex += 1;
+    const isRising = turns[nextIndex]?.type === 'HW' || turns[nextIndex - 1]?.type === 'LW';
+    return {
+      heightM,
+      direction: isRising ? 'flood' : 'ebb',
+      isSlack: slacks.some(slack => overlapsInterval(slack, hour)),
+      size,
+      nearbyTurns: turns.slice(
+        Math.max(0, nextIndex - NEARBY_TURNS_PER_SIDE),
+        nextIndex + NEARBY_TURNS_PER_SIDE,
+      ),
+    };
+  }
+
+  const endTurnIndex = findFirstIndex(turns, turn => turn.time >= day.end);
+  return { turns: turns.slice(firstTurnIndex, endTurnIndex), rangeM, size, getHourTide };
+}

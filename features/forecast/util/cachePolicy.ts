@@ -1,0 +1,63 @@
+import { DAY_MS, type EpochDay } from '~/lib/time';
+import type { CacheEntry } from '../model/cacheEntry';
+import { ENDPOINTS } from '../model/endpoint';
+import type { ReplyRequest } from '../model/replyRequest';
+import { getSource } from './createSiteRequests';
+
+/** Up to an hour out across a clock change, which a reply's extra day either side absorbs. */
+function estimateToday(entry: CacheEntry, now: number): EpochDay {
+  return entry.firstDay + Math.floor((now - entry.start) / DAY_MS);
+}
+
+function getEndDay(entry: CacheEntry): EpochDay {
+  return entry.firstDay + entry.dayCount;
+}
+
+function countCoveredDays(entry: CacheEntry, request: ReplyRequest, now: number): number {
+  const firstDay = request.firstDay ?? estimateToday(entry, now);
+  const endDay = firstDay + request.dayCount;
+  return Math.min(endDay, getEndDay(entry)) - Math.max(firstDay, entry.firstDay);
+}
+
+/** The entry that covers most of the request's days, and of those the newest. */
+export function findBestEntry(
+  entries: readonly CacheEntry[],
+  request: ReplyRequest,
+  now: number,
+): CacheEntry | undefined {
+  const source = getSource(request);
+  const [best] = entries
+    .filter(entry => entry.source === source)
+    .map(entry => ({ entry, coveredDayCount: countCoveredDays(entry, request, now) }))
+    .filter(candidate => candidate.coveredDayCount > 0)
+    .sort((a, b) => b.coveredDayCount - a.coveredDayCount || b.entry.fetchedAt - a.entry.fetchedAt);
+  return best?.entry;
+}
+
+export function needsRefresh(entry: CacheEntry, request: ReplyRequest, now: number): boolean {
+  // The absolute age also expires an entry written while the phone's clock was set ahead.
+  const isExpired = Math.abs(now - entry.fetchedAt) >= ENDPOINTS[entry.endpoint].maxAgeMs;
+  return isExpired || countCoveredDays(entry, request, now) < request.dayCount;
+}
+
+/** Whether `newEntry` holds every day of `entry` that is not yet past. */
+export function isSuperseded(entry: CacheEntry, newEntry: CacheEntry): boolean {
+  if (entry.source !== newEntry.source) return false;
+  const firstUsefulDay = Math.max(entry.firstDay, estimateToday(newEntry, newEntry.fetchedAt));
+  return firstUsefulDay >= newEntry.firstDay && getEndDay(entry) <= getEndDay(newEntry);
+}
+
+/** The full-length replies of the marks opened last are evicted only after everything else. */
+export function isProtected(entry: CacheEntry, pinnedSources: ReadonlySet<string>): boolean {
+  return (
+    pinnedSources.has(entry.source) && entry.dayCount >= ENDPOINTS[entry.endpoint].offlineDayCount
+  );
+}
+
+export function findNextEviction(
+  entries: readonly CacheEntry[],
+  pinnedSources: ReadonlySet<string>,
+): CacheEntry | undefined {
+  const oldestFirst = [...entries].sort((a, b) => a.fetchedAt - b.fetchedAt);
+  return oldestFirst.find(entry => !isProtected(entry, pinnedSources)) ?? oldestFirst[0];
+}
