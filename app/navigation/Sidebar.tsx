@@ -1,0 +1,53 @@
+import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import Waves from 'lucide-react-native/icons/waves-horizontal';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, Text } from '~/components/ui';
+import { SelectedMarkButton } from '~/features/mark';
+import { SectionLink } from './SectionLink';
+import { SECTIONS } from './sections';
+
+export interface SidebarProps extends DrawerContentComponentProps {
+  isPermanent: boolean;
+}
+
+export function Sidebar({ navigation, state, isPermanent }: SidebarProps) {
+  const insets = useSafeAreaInsets();
+  const isVisible = useDrawerStatus() === 'open' || isPermanent;
+  const currentSection = state.routeNames[state.index];
+
+  /** Another section opens where it was left; the current one returns to its first screen. */
+  function openSection({ name, homeRoute }: (typeof SECTIONS)[number]) {
+    navigation.navigate(
+      name,
+      name === currentSection ? { screen: homeRoute, pop: true } : undefined,
+    );
+    navigation.closeDrawer();
+  }
+
+  return (
+    <View
+      role='navigation'
+      aria-hidden={!isVisible}
+      className='flex-1'
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
+    >
+      <ScrollView contentContainerClassName='gap-1 p-4'>
+        <View className='mb-2 flex-row items-center gap-3 px-2'>
+          <Icon as={Waves} color='primary' size={28} />
+          <Text className='shrink font-bold text-2xl'>Youngflood</Text>
+        </View>
+        {!isPermanent && <SelectedMarkButton className='mb-3' />}
+        {SECTIONS.map(section => (
+          <SectionLink
+            key={section.name}
+            label={section.name}
+            icon={section.icon}
+            isCurrent={section.name === currentSection}
+            onPress={() => openSection(section)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { PlannerRoutes } from '../navigation/routes';
+import { useStackOptions } from '../navigation/useStackOptions';
+import { PlannerScreen } from './PlannerScreen';
+
+const Stack = createNativeStackNavigator<PlannerRoutes>();
+
+export function PlannerStack() {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name='PlannerHome' component={PlannerScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,23 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { ThemeScope } from '~/components/ui';
+import { useSetting } from '~/features/settings';
+import { useServices } from '~/hooks/useServices';
+import { ColorSchemeContext } from '~/hooks/useTheme';
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const { device } = useServices();
+  const preference = useSetting('theme');
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = preference === 'system' ? systemScheme : preference;
+
+  useEffect(() => device.setColorScheme(preference), [device, preference]);
+
+  return (
+    <ColorSchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ThemeScope className='flex-1 bg-background'>{children}</ThemeScope>
+    </ColorSchemeContext>
+  );
+}

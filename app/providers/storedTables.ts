@@ -1,0 +1,16 @@
+import { marksTable, selectedMarkTable } from '~/features/mark';
+import { settingsTable } from '~/features/settings';
+import type { TableHandle } from '~/lib/persistence';
+
+export interface StoredTable {
+  table: TableHandle;
+  /** Completes "Your …" in a message about the table. */
+  description: string;
+}
+
+/** Every table of the angler's own data. All are read before the first screen. */
+export const STORED_TABLES: StoredTable[] = [
+  { table: marksTable, description: 'marks' },
+  { table: selectedMarkTable, description: 'choice of mark' },
+  { table: settingsTable, description: 'settings' },
+];

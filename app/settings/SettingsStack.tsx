@@ -1,0 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { SettingsRoutes } from '../navigation/routes';
+import { useStackOptions } from '../navigation/useStackOptions';
+import { SettingsScreen } from './SettingsScreen';
+
+const Stack = createNativeStackNavigator<SettingsRoutes>();
+
+export function SettingsStack() {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name='SettingsHome' component={SettingsScreen} />
+    </Stack.Navigator>
+  );
+}
