@@ -18,20 +18,36 @@ const moduleNameMapper = { '^~/(.*)$': '<rootDir>/$1' };
 /** Directories whose code runs on Node as ES modules. */
 const NODE_DIRECTORIES = ['<rootDir>/server/', '<rootDir>/dev/server/'];
 
+/** Tests that draw with Skia, which takes a second to load. They run once for each platform. */
+const PLATFORM_TEST_SUFFIX = '.platform.test.';
+
+const reactNativeProject = {
+  moduleNameMapper,
+  setupFilesAfterEnv: ['<rootDir>/test/setUpLibraries.js'],
+  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
+    pattern.replace('(.pnpm|', `(${TRANSPILED_PACKAGES.join('|')}|`),
+  ),
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
+      ...reactNativeProject,
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['/node_modules/', ...NODE_DIRECTORIES],
-      moduleNameMapper,
-      transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
-      transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
-        pattern.replace('(.pnpm|', `(${TRANSPILED_PACKAGES.join('|')}|`),
-      ),
+      testPathIgnorePatterns: ['/node_modules/', PLATFORM_TEST_SUFFIX, ...NODE_DIRECTORIES],
     },
+    ...['ios', 'android'].map(platform => ({
+      ...reactNativeProject,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: [`**/__tests__/**/*${PLATFORM_TEST_SUFFIX}{ts,tsx}`],
+      setupFiles: ['<rootDir>/test/loadCanvasKit.js'],
+      setupFilesAfterEnv: [...reactNativeProject.setupFilesAfterEnv, '<rootDir>/test/setUpSkia.js'],
+    })),
     {
       displayName: 'server',
       testMatch: NODE_DIRECTORIES.map(directory => `${directory}**/__tests__/**/*.test.ts`),

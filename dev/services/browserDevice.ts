@@ -1,0 +1,22 @@
+import { nativeDevice, type Device } from '~/services/device';
+
+const { hour12, locale } = new Intl.DateTimeFormat(undefined, {
+  hour: 'numeric',
+}).resolvedOptions();
+
+// Partial, because Firefox has no `getWeekInfo`.
+const localeInfo: Partial<Intl.Locale> = new Intl.Locale(locale);
+
+const calendarPreferences = {
+  uses24HourClock: !hour12,
+  // `firstDay` numbers Sunday as 7.
+  firstWeekday: (localeInfo.getWeekInfo?.().firstDay ?? 1) % 7,
+};
+
+export const browserDevice: Device = {
+  createId: nativeDevice.createId,
+  getCalendarPreferences: () => calendarPreferences,
+  setColorScheme(scheme) {
+    document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
+  },
+};

@@ -1,0 +1,11 @@
+import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+export async function expectNoAxeViolations(page: Page): Promise<void> {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    "axe.run({ resultTypes: ['violations'] })",
+  );
+  const findings = violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
+  expect(findings).toEqual([]);
+}
