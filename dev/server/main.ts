@@ -1,0 +1,4 @@
+import { runServer } from '~/server/runServer';
+import { createDevApp } from './devApp';
+
+runServer((_config, logger) => createDevApp(logger));

@@ -1,0 +1,39 @@
+import type { Place } from '~/contract/geocode';
+import { getDistanceKm, type Position } from '~/lib/geo';
+import { getCountryName, getCountyName, getStateName } from '~/server/gazetteer/regions';
+import { takeDistinct } from '~/server/util/takeDistinct';
+import { toSearchKey, type IndexedPlace } from './placeIndex';
+import { MAX_PLACE_COUNT } from './placeSource';
+import { rankPlaces } from './rankPlaces';
+
+type NamedPosition = Position & { name: string };
+
+/** Namesakes this close are one place, such as a town and its tide gauge. */
+const SAME_PLACE_DISTANCE_KM = 10;
+
+export function isSamePlace(first: NamedPosition, second: NamedPosition): boolean {
+  return (
+    getDistanceKm(first, second) < SAME_PLACE_DISTANCE_KM &&
+    toSearchKey(first.name) === toSearchKey(second.name)
+  );
+}
+
+/** The state, preceded by the county where `results` has a namesake in the same state. */
+function describeRegion(place: IndexedPlace, results: readonly IndexedPlace[]): string {
+  const stateName = getStateName(place);
+  const hasNamesake = results.some(
+    other => other !== place && other.name === place.name && getStateName(other) === stateName,
+  );
+  return [hasNamesake ? getCountyName(place) : undefined, stateName].filter(Boolean).join(', ');
+}
+
+export function searchGazetteer(text: string): Place[] {
+  const results = takeDistinct<IndexedPlace>(rankPlaces(text), MAX_PLACE_COUNT, isSamePlace);
+  return results.map(place => ({
+    name: place.name,
+    region: describeRegion(place, results),
+    country: getCountryName(place.countryCode),
+    lat: place.lat,
+    lon: place.lon,
+  }));
+}

@@ -1,0 +1,68 @@
+import { stationsById, type Station as StationRecord } from '@neaps/tide-database';
+import type { Station } from '~/contract/common';
+import { getDistanceKm, type Position } from '~/lib/geo';
+import { roundTo } from '~/lib/math';
+import { createSpatialIndex } from '~/server/util/spatialIndex';
+import { takeDistinct } from '~/server/util/takeDistinct';
+
+export interface CatalogStation extends Position {
+  id: string;
+  name: string;
+  record: StationRecord;
+}
+
+export interface StationCatalog {
+  stations: readonly CatalogStation[];
+  findById(id: string): CatalogStation | undefined;
+  /** The nearest few distinct stations, nearest first. */
+  listNearby(position: Position, maxDistanceKm?: number): CatalogStation[];
+}
+
+const NEARBY_COUNT = 5;
+
+/** Enough candidates to fill the list where several agencies publish each gauge. */
+const NEARBY_CANDIDATE_COUNT = 4 * NEARBY_COUNT;
+
+const TWIN_DISTANCE_KM = 0.3;
+const SAME_NAME_TWIN_DISTANCE_KM = 3;
+
+function isTwin(first: CatalogStation, second: CatalogStation): boolean {
+  const limitKm = first.name === second.name ? SAME_NAME_TWIN_DISTANCE_KM : TWIN_DISTANCE_KM;
+  return getDistanceKm(first, second) < limitKm;
+}
+
+export function createStationCatalog(
+  records: readonly StationRecord[],
+  correctedNames: ReadonlyMap<string, string> = new Map(),
+): StationCatalog {
+  const stations = records.map(record => ({
+    id: record.id,
+    name: correctedNames.get(record.id) ?? record.name,
+    lat: record.latitude,
+    lon: record.longitude,
+    record,
+  }));
+  const idIndex = new Map(stations.map(station => [station.id, station]));
+  const spatialIndex = createSpatialIndex(stations);
+
+  return {
+    stations,
+    findById: id => idIndex.get(id),
+    listNearby(position, maxDistanceKm) {
+      const candidates = spatialIndex.listNearest(position, NEARBY_CANDIDATE_COUNT, maxDistanceKm);
+      return takeDistinct(candidates, NEARBY_COUNT, isTwin);
+    },
+  };
+}
+
+/** A subordinate's reference need not be in any catalog: it can be another depth bin, for example. */
+export function getReferenceRecord(id: string): StationRecord {
+  const record = stationsById.get(id);
+  if (!record) throw new RangeError(`reference station "${id}" is not in the database`);
+  return record;
+}
+
+export function toStationReply(station: CatalogStation, origin: Position): Station {
+  const { id, name, lat, lon } = station;
+  return { id, name, lat, lon, distanceKm: roundTo(getDistanceKm(origin, station), 2) };
+}
