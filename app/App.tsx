@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '~/components/ui';
+import { SubscriptionSync } from '~/features/plus';
 import { FormatterProvider } from '~/features/settings';
 import { ServicesContext } from '~/hooks/useServices';
 import type { Services } from '~/services';
@@ -26,6 +27,7 @@ export function App({ services }: AppProps) {
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <QueryProvider>
                   <FormatterProvider>
+                    <SubscriptionSync />
                     <RootNavigator />
                     <PortalHost />
                     <ToastHost />

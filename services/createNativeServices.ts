@@ -5,9 +5,11 @@ import { systemClock } from './clock';
 import { nativeDevice } from './device';
 import { nativeFiles } from './files';
 import { createNetInfoMonitor } from './network';
+import { createNotificationReminders } from './reminders';
 import storageLimits from './storageLimits.json';
 
-export function createNativeServices(backendUrl: string): Services {
+/** All but billing, which needs a native module that Expo Go lacks. */
+export function createNativeServices(backendUrl: string): Omit<Services, 'billing'> {
   return {
     backend: createHttpBackend(backendUrl),
     cacheBudgetChars: storageLimits.cacheBudgetChars,
@@ -15,6 +17,7 @@ export function createNativeServices(backendUrl: string): Services {
     device: nativeDevice,
     files: nativeFiles,
     network: createNetInfoMonitor(),
+    reminders: createNotificationReminders(),
     storage: AsyncStorage,
   };
 }

@@ -1,18 +1,22 @@
 import type { KeyValueStorage } from '~/lib/persistence';
 import type { Backend } from './backend';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Device } from './device';
 import type { FileService } from './files';
 import type { NetworkMonitor } from './network';
+import type { ReminderService } from './reminders';
 
 /** Everything outside the app. An entry point hands these to `<App>`. */
 export interface Services {
   backend: Backend;
+  billing: Billing;
   /** How much of `storage` cached replies may fill, in characters. */
   cacheBudgetChars: number;
   clock: Clock;
   device: Device;
   files: FileService;
   network: NetworkMonitor;
+  reminders: ReminderService;
   storage: KeyValueStorage;
 }

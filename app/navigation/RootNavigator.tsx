@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTheme } from '~/hooks/useTheme';
+import { UpgradeScreen } from '../upgrade/UpgradeScreen';
 import type { RootRoutes } from './routes';
 import { SectionDrawer } from './SectionDrawer';
 import { useStackOptions } from './useStackOptions';
@@ -35,6 +36,7 @@ export function RootNavigator() {
       {/* Modals are cards that slide up: a native iOS modal would cover sheets and toasts. */}
       <Stack.Navigator screenOptions={useStackOptions('slide_from_bottom')}>
         <Stack.Screen name='Sections' component={SectionDrawer} />
+        <Stack.Screen name='Upgrade' component={UpgradeScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

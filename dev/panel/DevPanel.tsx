@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { FieldFrame } from '~/components/form';
@@ -7,11 +6,18 @@ import { ColorSchemeContext } from '~/hooks/useTheme';
 import { readUrlParameters } from '../readUrlParameters';
 import { ClockControl } from './ClockControl';
 import { DEV_CHOICE_NAMES, DEV_CHOICES, useDevSettings, type DevChoiceName } from './devSettings';
+import { useIsPanelOpen } from './panelStore';
+import { ReminderList } from './ReminderList';
+
+const CHOICE_HINTS: Partial<Record<DevChoiceName, string>> = {
+  renewal: 'Whether a trial or Plus renews or lapses when the clock passes its end',
+  storeAnswer: 'The store’s next answer to a purchase or restore',
+};
 
 function ChoiceControl({ name }: { name: DevChoiceName }) {
   const value = useDevSettings(settings => settings[name]);
   return (
-    <FieldFrame label={name}>
+    <FieldFrame label={name} hint={CHOICE_HINTS[name]}>
       <ChoiceGroup
         label={name}
         choices={DEV_CHOICES[name].map(choice => ({ value: choice, label: choice }))}
@@ -24,7 +30,7 @@ function ChoiceControl({ name }: { name: DevChoiceName }) {
 
 /** A bar under the app that steers the stand-ins. `?panel=off` hides it. */
 export function DevPanel() {
-  const [isOpen, setIsOpen] = useState(false);
+  const isOpen = useIsPanelOpen();
   const summary = useDevSettings(({ tier, network }) => `${tier} · ${network}`);
   if (readUrlParameters().panel === 'off') return null;
   return (
@@ -36,6 +42,7 @@ export function DevPanel() {
               <ChoiceControl key={name} name={name} />
             ))}
             <ClockControl />
+            <ReminderList />
           </ScrollView>
         )}
         <Pressable
@@ -43,7 +50,7 @@ export function DevPanel() {
           aria-expanded={isOpen}
           className='items-center bg-muted py-1'
           style={{ marginBottom: initialWindowMetrics?.insets.bottom }}
-          onPress={() => setIsOpen(!isOpen)}
+          onPress={() => useIsPanelOpen.setState(!isOpen)}
         >
           <Text variant='caption'>Dev panel · {summary}</Text>
         </Pressable>

@@ -4,6 +4,7 @@ import type { PlatformServices } from './platformServices';
 import { browserDevice } from './browserDevice';
 import { browserFiles } from './browserFiles';
 import { browserNetwork } from './browserNetwork';
+import { browserReminders } from './browserReminders';
 
 /** `localStorage` holds about 5.2 million characters in all. */
 const CACHE_BUDGET_CHARS = 4_800_000;
@@ -15,6 +16,7 @@ export function createBrowserServices(): PlatformServices {
     device: browserDevice,
     files: browserFiles,
     network: browserNetwork,
+    reminders: browserReminders,
     storage: AsyncStorage,
   };
 }

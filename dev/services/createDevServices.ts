@@ -4,6 +4,7 @@ import { createHttpBackend } from '~/services/backend';
 import { readBuildConfig } from '~/services/buildConfig';
 import { readUrlParameters } from '../readUrlParameters';
 import { getDevBackendUrl, sendDevRequest } from './devBackend';
+import { devBilling } from './devBilling';
 import { devClock } from './devClock';
 import { createDevNetwork } from './devNetwork';
 import type { PlatformServices } from './platformServices';
@@ -23,6 +24,7 @@ export async function createDevServices(): Promise<Services> {
   return {
     ...platformServices,
     backend: createHttpBackend(backendUrl, sendDevRequest),
+    billing: devBilling,
     clock: devClock,
     network: createDevNetwork(platformServices.network),
   };

@@ -13,6 +13,8 @@ export const storedSettingsSchema = z.object({
   /** The last tier that the store reported. It holds while the store is unreachable. */
   plus: z.boolean().default(false),
   trialEndsAt: instantSchema.nullable().default(null),
+  /** False once the trial or subscription has been cancelled. */
+  willRenew: z.boolean().default(true),
 });
 
 export type Settings = z.infer<typeof storedSettingsSchema>;

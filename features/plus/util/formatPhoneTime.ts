@@ -1,0 +1,15 @@
+import { formatDay, type Formatter } from '~/lib/format';
+import { DAY_MS, MINUTE_MS } from '~/lib/time';
+
+/** A subscription belongs to no mark, so its dates are in the phone's time zone. */
+export function formatPhoneDate(time: number, style: 'long' | 'full'): string {
+  const localTime = time - new Date(time).getTimezoneOffset() * MINUTE_MS;
+  return formatDay(Math.floor(localTime / DAY_MS), style);
+}
+
+/** "Friday 15 January at 10:30". */
+export function formatPhoneTime(time: number, formatter: Formatter): string {
+  const date = new Date(time);
+  const clockTime = formatter.formatClock(date.getHours() * 60 + date.getMinutes());
+  return `${formatPhoneDate(time, 'long')} at ${clockTime}`;
+}
