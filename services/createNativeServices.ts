@@ -4,6 +4,7 @@ import { createHttpBackend } from './backend';
 import { systemClock } from './clock';
 import { nativeDevice } from './device';
 import { nativeFiles } from './files';
+import { nativePickers } from './nativePickers';
 import { createNetInfoMonitor } from './network';
 import { createNotificationReminders } from './reminders';
 import storageLimits from './storageLimits.json';
@@ -17,6 +18,7 @@ export function createNativeServices(backendUrl: string): Omit<Services, 'billin
     device: nativeDevice,
     files: nativeFiles,
     network: createNetInfoMonitor(),
+    pickers: nativePickers,
     reminders: createNotificationReminders(),
     storage: AsyncStorage,
   };

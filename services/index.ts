@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import type { Device } from './device';
 import type { FileService } from './files';
 import type { NetworkMonitor } from './network';
+import type { Pickers } from './pickers';
 import type { ReminderService } from './reminders';
 
 /** Everything outside the app. An entry point hands these to `<App>`. */
@@ -17,6 +18,7 @@ export interface Services {
   device: Device;
   files: FileService;
   network: NetworkMonitor;
+  pickers: Pickers;
   reminders: ReminderService;
   storage: KeyValueStorage;
 }

@@ -18,6 +18,7 @@ export * from './search-box';
 export * from './sheet';
 export * from './skeleton';
 export * from './stat';
+export * from './stepper';
 export * from './switch-row';
 export * from './text';
 export * from './theme-scope';

@@ -4,6 +4,7 @@ import type { PlatformServices } from './platformServices';
 import { browserDevice } from './browserDevice';
 import { browserFiles } from './browserFiles';
 import { browserNetwork } from './browserNetwork';
+import { browserPickers } from './browserPickers';
 import { browserReminders } from './browserReminders';
 
 /** `localStorage` holds about 5.2 million characters in all. */
@@ -16,6 +17,7 @@ export function createBrowserServices(): PlatformServices {
     device: browserDevice,
     files: browserFiles,
     network: browserNetwork,
+    pickers: browserPickers,
     reminders: browserReminders,
     storage: AsyncStorage,
   };

@@ -4,6 +4,7 @@ export * from './components/CreditList';
 export * from './hooks/useReplyCache';
 export * from './hooks/useSiteComparison';
 export * from './hooks/useSiteForecast';
+export * from './hooks/useUtcToday';
 export {
   FORECAST_MAX_AGE_MS,
   OFFLINE_DAY_COUNT,
@@ -15,4 +16,4 @@ export * from './model/siteConditions';
 export * from './util/buildSiteConditions';
 export * from './util/describeStation';
 export * from './util/listCredits';
-export { usesTides } from './util/stationRules';
+export { usesFlowSlacks, usesTides } from './util/stationRules';

@@ -4,3 +4,4 @@ export * from './model/mark';
 export * from './store/marksTable';
 export { selectedMarkTable, selectMark } from './store/selectedMarkStore';
 export * from './components/SelectedMarkButton';
+export * from './util/searchMarks';
