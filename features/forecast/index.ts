@@ -17,3 +17,4 @@ export * from './util/buildSiteConditions';
 export * from './util/describeStation';
 export * from './util/listCredits';
 export { usesFlowSlacks, usesTides } from './util/stationRules';
+export * from './components/OutageBanner';

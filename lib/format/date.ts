@@ -52,3 +52,11 @@ export function formatTimeZone(zone: TimeZone, time: number): string {
   const offset = formatMinuteOfDay(Math.abs(offsetMinutes), offsetMinutes % 60 ? 'H:mm' : 'H');
   return `${city}, UTC${offsetMinutes < 0 ? '−' : '+'}${offset}`;
 }
+
+/** "Times in Sydney, UTC+11"; `null` if the zone's clock agrees with the phone's at `time`. */
+export function describeForeignTimeZone(zone: TimeZone, time: number): string | null {
+  const phoneOffsetMs = -new Date(time).getTimezoneOffset() * MINUTE_MS;
+  return getOffsetMs(zone, time) === phoneOffsetMs
+    ? null
+    : `Times in ${formatTimeZone(zone, time)}`;
+}

@@ -2,7 +2,8 @@ import type { Formatter, QuantityFormat } from '~/lib/format';
 import { roundTo } from '~/lib/math';
 import { KNOTS_PER_METRE_PER_SECOND } from '~/lib/units';
 import { COMFORT_LIMITS, type Comfort } from '../model/comfort';
-import { COMFORT_LABELS } from '../model/labels';
+import { COMFORT_LABELS, WIND_AGAINST_TIDE_LABELS } from '../model/labels';
+import type { MarkHour } from '../model/markDay';
 
 /** At the precision of the rating, without trailing zeros, so the deciding decimal is visible. */
 function formatExact(quantity: QuantityFormat, value: number, maxDecimals: number): string {
@@ -44,4 +45,15 @@ export function explainComfort(comfort: Comfort, formatter: Formatter): string {
 
   const sentence = `${COMFORT_LABELS[rating]}: ${reasons.join('; ')}.`;
   return swellM === null ? `${sentence} No swell forecast, so rated on wind alone.` : sentence;
+}
+
+/** "Steep: gusts of 18 kn against 3.0 kn of tide."; `null` if the hour has no box. */
+export function explainWindAgainstTide(
+  { comfort, flow, windAgainstTide }: MarkHour,
+  formatter: Formatter,
+): string | null {
+  if (!comfort || !flow || !windAgainstTide) return null;
+  const gusts = formatRatedWind(comfort.gustKn, formatter);
+  const stream = formatter.flow.format(Math.abs(flow.speedKn));
+  return `${WIND_AGAINST_TIDE_LABELS[windAgainstTide]}: gusts of ${gusts} against ${stream} of tide.`;
 }

@@ -4,7 +4,7 @@ import { LIGHT_LABELS } from '../model/labels';
 import { LIGHTS, type HourLight, type LightPeriod, type SkyDay } from '../model/light';
 
 /** The sun's centre at rise and set: refraction plus its radius (USNO definition). */
-export const SUNRISE_ALTITUDE_DEG = -0.833;
+const SUNRISE_ALTITUDE_DEG = -0.833;
 export const CIVIL_TWILIGHT_ALTITUDE_DEG = -6;
 
 /** Dawn and dusk reach this far into the dark, and this far into daylight. */
@@ -26,15 +26,18 @@ function getDusk({ civilDusk, sunset, solarNoon }: SkyDay): Interval | null {
   return { start: sunset - DAYLIGHT_MARGIN_MS, end };
 }
 
-/** When the sun is above `altitudeDeg`. With no crossing, it is above all day or not at all. */
+/** On a day when the sun does not cross `altitudeDeg`, whether it stays above it or below. */
+function staysAbove(sky: SkyDay, altitudeDeg: number): boolean {
+  return (sky.maxSunAltitudeDeg + sky.minSunAltitudeDeg) / 2 > altitudeDeg;
+}
+
 function getTimeAbove(
   sky: SkyDay,
   altitudeDeg: number,
   rise: number | null,
   set: number | null,
 ): Interval | null {
-  const meanAltitudeDeg = (sky.maxSunAltitudeDeg + sky.minSunAltitudeDeg) / 2;
-  if (rise === null && set === null && meanAltitudeDeg < altitudeDeg) return null;
+  if (rise === null && set === null && !staysAbove(sky, altitudeDeg)) return null;
   return {
     start: rise ?? sky.solarNoon - HALF_SOLAR_DAY_MS,
     end: set ?? sky.solarNoon + HALF_SOLAR_DAY_MS,
@@ -73,6 +76,14 @@ export function getHourLight(hour: Interval, periods: readonly LightPeriod[]): H
 export function describeLight(light: HourLight): string {
   const mainLight = LIGHTS.find(candidate => light[candidate]);
   return mainLight ? LIGHT_LABELS[mainLight] : 'Twilight';
+}
+
+/** Names a day that has neither a sunrise nor a sunset. */
+export function describePolarDay(sky: SkyDay): string {
+  if (staysAbove(sky, SUNRISE_ALTITUDE_DEG)) return 'Midnight sun';
+  return sky.civilDawn === null && !staysAbove(sky, CIVIL_TWILIGHT_ALTITUDE_DEG)
+    ? 'Polar night'
+    : 'Twilight only';
 }
 
 /** From sin(altitude) = sin φ sin δ + cos φ cos δ cos H, whose extremes are the day's two altitudes. */

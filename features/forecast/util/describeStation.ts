@@ -1,6 +1,8 @@
 import type { Station } from '~/contract';
 import type { Formatter } from '~/lib/format';
-import { TIDE_WARNING_DISTANCE_KM } from '../model/site';
+import type { Replies } from '../model/endpoint';
+import { TIDE_WARNING_DISTANCE_KM, type Site } from '../model/site';
+import { usesFlow } from './stationRules';
 
 /** "Penarth, 7.6 km". */
 export function describeStation(station: Station, formatter: Formatter): string {
@@ -15,4 +17,17 @@ export function isDistantStation(station: Station): boolean {
 export function describeTideStation(station: Station, formatter: Formatter): string {
   const description = describeStation(station, formatter);
   return isDistantStation(station) ? `${description}, tides may differ` : description;
+}
+
+/** "Tides: Penarth, 7.6 km", and a second line for the flow station if one is in use. */
+export function describeStations(
+  site: Site,
+  { tides, flow }: Partial<Replies>,
+  formatter: Formatter,
+): string[] {
+  const lines: string[] = [];
+  if (tides) lines.push(`Tides: ${describeTideStation(tides.station, formatter)}`);
+  if (flow?.station && usesFlow(site, flow))
+    lines.push(`Flow: ${describeStation(flow.station, formatter)}`);
+  return lines;
 }
