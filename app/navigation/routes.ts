@@ -49,5 +49,5 @@ export type SectionRoutes = {
 export type RootRoutes = {
   Sections: NavigatorScreenParams<SectionRoutes> | undefined;
   Upgrade: { reason?: UpgradeReason };
-  Share: { markId: string; day: EpochDay };
+  Share: { markId: string; day: EpochDay; plannedDay?: EpochDay };
 };

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { useReading } from '../hooks/useReading';
+import { ComfortButton } from './ComfortButton';
+import { HourSlider } from './HourSlider';
+import type { ReadoutCardProps } from './ReadoutCard';
+
+/** The read-out of the full-screen timeline: the hour and its comfort. */
+export function CompactReadout({
+  conditions,
+  store,
+  facing,
+}: Omit<ReadoutCardProps, 'availableWidth'>) {
+  const reading = useReading(store, conditions, facing);
+  return (
+    <View
+      role='region'
+      aria-label='Read-out'
+      className='min-h-11 min-w-[45%] flex-row flex-wrap items-center px-4'
+    >
+      <HourSlider store={store} reading={reading} className='min-w-32 flex-1' />
+      <ComfortButton reading={reading} />
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import type { SiteConditions, SiteForecast } from '~/features/forecast';
+import type { Mark } from '~/features/mark';
+import { TIER_LIMITS, useTierLimits } from '~/features/plus';
+import { useLayoutSize } from '~/hooks/useLayoutSize';
+import type { EpochDay } from '~/lib/time';
+import type { Highlight } from '../model/scene';
+import type { ReadingStore } from '../store/readingStore';
+import { reachesForecast } from '../util/createLayout';
+import { DayPicker } from './DayPicker';
+import { MoreDaysButton } from './MoreDaysButton';
+import { ReadoutCard } from './ReadoutCard';
+import { TimelineChart } from './TimelineChart';
+import { TimelineNotices } from './TimelineNotices';
+import { TimelineToolbar } from './TimelineToolbar';
+
+export interface TimelineProps {
+  mark: Mark;
+  forecast: SiteForecast;
+  conditions: SiteConditions;
+  today: EpochDay;
+  store: ReadingStore;
+  highlights: readonly Highlight[];
+  /** Leaves only the notices and the chart; the screen's header then reads the hour. */
+  isFullScreen: boolean;
+  speciesChip: ReactNode;
+  onNowPress: () => void;
+  onUnlockDays: (day?: EpochDay) => void;
+}
+
+export function Timeline({
+  mark,
+  forecast,
+  conditions,
+  today,
+  store,
+  highlights,
+  isFullScreen,
+  speciesChip,
+  onNowPress,
+  onUnlockDays,
+}: TimelineProps) {
+  const [size, handleLayout] = useLayoutSize();
+  const windowWidth = useWindowDimensions().width;
+  const width = size?.width ?? windowWidth;
+  const lockedDayCount = TIER_LIMITS.plus.forecastDays - useTierLimits().forecastDays;
+  const hasLockedDays = lockedDayCount > 0;
+  const isWithinForecast = reachesForecast(conditions.days, today);
+
+  return (
+    <ScrollView contentContainerClassName='grow gap-2' onLayout={handleLayout}>
+      <TimelineNotices
+        mark={mark}
+        forecast={forecast}
+        conditions={conditions}
+        isWithinForecast={isWithinForecast}
+      />
+      {!isFullScreen && (
+        <>
+          <DayPicker
+            days={conditions.days}
+            today={today}
+            lockedDayCount={lockedDayCount}
+            store={store}
+            availableWidth={width}
+            onLockedDayPress={onUnlockDays}
+          />
+          <ReadoutCard
+            conditions={conditions}
+            store={store}
+            facing={mark.facing}
+            availableWidth={width}
+          />
+        </>
+      )}
+      <TimelineChart
+        conditions={conditions}
+        store={store}
+        latitude={mark.lat}
+        highlights={highlights}
+        isWithinForecast={isWithinForecast}
+        isFullScreen={isFullScreen}
+        endContent={hasLockedDays && <MoreDaysButton onPress={onUnlockDays} />}
+      />
+      {!isFullScreen && (
+        <TimelineToolbar
+          conditions={conditions}
+          replies={forecast.replies}
+          speciesChip={speciesChip}
+          onNowPress={onNowPress}
+          onUnlockDays={hasLockedDays ? onUnlockDays : undefined}
+        />
+      )}
+    </ScrollView>
+  );
+}

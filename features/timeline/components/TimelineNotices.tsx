@@ -1,0 +1,67 @@
+import Info from 'lucide-react-native/icons/info';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { View } from 'react-native';
+import { Banner, Icon, showSaveError, Text } from '~/components/ui';
+import {
+  OutageBanner,
+  usesTides,
+  type SiteConditions,
+  type SiteForecast,
+} from '~/features/forecast';
+import { editMark, type Mark } from '~/features/mark';
+import { useFormatter } from '~/features/settings';
+import { useNow } from '~/hooks/useNow';
+import { describeForeignTimeZone } from '~/lib/format';
+import { getDaysInterval } from '../util/findHour';
+
+export interface TimelineNoticesProps {
+  mark: Mark;
+  forecast: SiteForecast;
+  conditions: SiteConditions;
+  isWithinForecast: boolean;
+}
+
+/** What the angler must know before trusting the timeline. */
+export function TimelineNotices({
+  mark,
+  forecast,
+  conditions,
+  isWithinForecast,
+}: TimelineNoticesProps) {
+  const formatter = useFormatter();
+  const firstShownTime = Math.max(useNow(), getDaysInterval(conditions.days).start);
+  const { tides } = forecast.replies;
+  const notes = [
+    isWithinForecast
+      ? forecast.replies.forecast?.notice
+      : 'Beyond the forecast: tide and light only',
+    describeForeignTimeZone(conditions.zone, firstShownTime),
+  ].filter(Boolean);
+
+  return (
+    <>
+      <OutageBanner forecast={forecast} className='mx-3' />
+      {tides && !usesTides(mark, tides) && (
+        <Banner
+          icon={MapPinOff}
+          tone='warning'
+          message={`The nearest tide station is ${formatter.formatDistance(tides.station.distanceKm)} away, too far to go by.`}
+          action={{
+            label: 'Show its tides anyway',
+            onPress: () =>
+              void editMark(mark.id, { tideStationId: tides.station.id }).catch(showSaveError),
+          }}
+          className='mx-3'
+        />
+      )}
+      {notes.map(note => (
+        <View key={note} className='flex-row items-center gap-1.5 px-4'>
+          <Icon as={Info} size={14} color='primary' />
+          <Text variant='caption' className='shrink font-semibold text-primary'>
+            {note}
+          </Text>
+        </View>
+      ))}
+    </>
+  );
+}

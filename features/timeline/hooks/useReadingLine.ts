@@ -1,0 +1,33 @@
+import { useCallback, useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '~/hooks/useServices';
+import { HOUR_MS } from '~/lib/time';
+import { createReadingStore, moveReadingLine, type ReadingStore } from '../store/readingStore';
+
+/**
+ * The reading line, which starts at `sessionStart` or else now. After an hour or more in the
+ * background it returns to now, since the angler has come back to look at the present.
+ */
+export function useReadingLine(sessionStart?: number): {
+  store: ReadingStore;
+  moveToNow: () => void;
+} {
+  const { clock } = useServices();
+  const store = useMemo(
+    () => createReadingStore(sessionStart ?? clock.getNow()),
+    [clock, sessionStart],
+  );
+  const moveToNow = useCallback(() => moveReadingLine(store, clock.getNow()), [clock, store]);
+
+  useEffect(() => {
+    if (sessionStart !== undefined) return;
+    let lastChangeTime = clock.getNow();
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active' && clock.getNow() - lastChangeTime >= HOUR_MS) moveToNow();
+      lastChangeTime = clock.getNow();
+    });
+    return () => subscription.remove();
+  }, [clock, moveToNow, sessionStart]);
+
+  return { store, moveToNow };
+}

@@ -1,0 +1,16 @@
+export * from './components/CompactReadout';
+export * from './components/StationButton';
+export * from './components/Timeline';
+export * from './components/TimelinePlaceholder';
+export * from './hooks/useCanvasFonts';
+export * from './hooks/useReadingLine';
+export * from './hooks/useTimelineForecast';
+export { GUTTER_WIDTH } from './model/layout';
+export type { Highlight, Scene } from './model/scene';
+export type { Shape, TextStyle } from './model/shape';
+export { moveReadingLine } from './store/readingStore';
+export * from './util/buildScene';
+export * from './util/createLayout';
+export { findNearestHour } from './util/findHour';
+export { estimateTextWidth } from './util/pills';
+export { recordShapes } from './util/skia/createShapePainter';

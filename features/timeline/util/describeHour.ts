@@ -1,0 +1,90 @@
+import { describeLight, describeRatings, describeTideSize } from '~/features/conditions';
+import { formatDay, MISSING_VALUE } from '~/lib/format';
+import { HOUR_MS } from '~/lib/time';
+import {
+  describeFlow,
+  describeSun,
+  describeSwell,
+  describeTide,
+  describeWind,
+  type HourContext,
+  type HourStat,
+} from './describeHourStats';
+import { findHour } from './findHour';
+
+/** Barometric tendency is measured over three hours. */
+const TREND_SPAN_MS = 3 * HOUR_MS;
+const MIN_TREND_HPA = 1;
+
+export interface HourDescription {
+  /** "Thu 16:00". */
+  title: string;
+  /** "Dusk · Springs". */
+  subtitle: string;
+  /** In order of importance. */
+  stats: HourStat[];
+  sunStat: HourStat;
+  /** "Rain 40% · Sea 9°C · 1012 hPa falling". */
+  extras: string;
+}
+
+function describePressure({ conditions, hour, formatter }: HourContext): string {
+  function findPressureHpa(time: number): number | null {
+    return findHour(conditions.days, time)?.hour.weather?.pressureHpa ?? null;
+  }
+
+  function getChangeHpa(start: number): number | null {
+    const [before, after] = [findPressureHpa(start), findPressureHpa(start + TREND_SPAN_MS)];
+    return before === null || after === null ? null : after - before;
+  }
+
+  const pressureHpa = findPressureHpa(hour.start);
+  if (pressureHpa === null) return `Pressure ${MISSING_VALUE}`;
+  const pressure = formatter.pressure.format(pressureHpa);
+  // The first hours of a forecast have no past, so they take the trend of the hours ahead.
+  const changeHpa = getChangeHpa(hour.start - TREND_SPAN_MS) ?? getChangeHpa(hour.start);
+  if (changeHpa === null) return pressure;
+  if (Math.abs(changeHpa) < MIN_TREND_HPA) return `${pressure} steady`;
+  return `${pressure} ${changeHpa > 0 ? 'rising' : 'falling'}`;
+}
+
+function joinParts(parts: (string | null)[], separator = ' · '): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+export function describeHour(context: HourContext): HourDescription {
+  const { conditions, day, hour, formatter } = context;
+  const rainChancePct = hour.weather?.rainProbPct ?? null;
+  const flowStats = conditions.hasFlow ? [describeFlow(context)] : [];
+  return {
+    title: `${formatDay(day.day, 'weekday')} ${formatter.formatClock(hour.minuteOfDay)}`,
+    subtitle: joinParts([hour.light && describeLight(hour.light), describeTideSize(day)]),
+    stats: [describeTide(context), ...flowStats, describeWind(context), describeSwell(context)],
+    sunStat: describeSun(context),
+    extras: joinParts([
+      `Rain ${rainChancePct === null ? MISSING_VALUE : `${Math.round(rainChancePct)}%`}`,
+      `Sea ${formatter.temperature.format(hour.weather?.seaTempC)}`,
+      describePressure(context),
+    ]),
+  };
+}
+
+/** The whole hour as sentences, for a screen reader. */
+export function describeHourAloud(
+  { hour, formatter }: HourContext,
+  { title, subtitle, stats, extras }: HourDescription,
+): string {
+  const sentences = [
+    title,
+    hour.comfort && describeRatings(hour.comfort.rating, hour.windAgainstTide),
+    subtitle,
+    ...stats.map(({ label, value, detail }) => `${label} ${value}, ${detail}`),
+    `Air ${formatter.temperature.format(hour.weather?.tempC)}`,
+    `Rainfall ${formatter.rain.format(hour.weather?.rainMm)}`,
+    extras,
+  ];
+  return joinParts(sentences, '. ')
+    .replace('↑', 'rising')
+    .replace('↓', 'falling')
+    .replaceAll(' ·', ',');
+}
