@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTheme } from '~/hooks/useTheme';
+import { ShareScreen } from '../share/ShareScreen';
 import { UpgradeScreen } from '../upgrade/UpgradeScreen';
 import type { RootRoutes } from './routes';
 import { SectionDrawer } from './SectionDrawer';
@@ -37,6 +38,7 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={useStackOptions('slide_from_bottom')}>
         <Stack.Screen name='Sections' component={SectionDrawer} />
         <Stack.Screen name='Upgrade' component={UpgradeScreen} />
+        <Stack.Screen name='Share' component={ShareScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,0 +1,59 @@
+import Share from 'lucide-react-native/icons/share-2';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { Button, Screen, ScreenScroll } from '~/components/ui';
+import { useFormatter } from '~/features/settings';
+import type { EpochDay } from '~/lib/time';
+import { useSendPicture } from '../hooks/useSendPicture';
+import type { PictureOptions } from '../model/picture';
+import { buildPicture, type PictureInput } from '../util/buildPicture';
+import { fitOptions } from '../util/fitOptions';
+import { PictureOptionsCard, type PictureOptionsCardProps } from './PictureOptionsCard';
+import { PicturePreview } from './PicturePreview';
+
+export interface PictureEditorProps
+  extends Omit<PictureInput, 'formatter'>, Pick<PictureOptionsCardProps, 'onLockedDayCount'> {
+  header: ReactNode;
+  initialDay: EpochDay;
+}
+
+export function PictureEditor({
+  header,
+  mark,
+  replies,
+  conditions,
+  today,
+  initialDay,
+  onLockedDayCount,
+}: PictureEditorProps) {
+  const formatter = useFormatter();
+  const { days } = conditions;
+  const [draft, setDraft] = useState<PictureOptions>(() => ({
+    firstDayIndex: days.findIndex(({ day }) => day === initialDay),
+    dayCount: 1,
+    hidesName: false,
+  }));
+  const options = useMemo(() => fitOptions(draft, days.length), [draft, days.length]);
+  const picture = useMemo(
+    () => buildPicture({ mark, replies, conditions, today, formatter }, options),
+    [mark, replies, conditions, today, formatter, options],
+  );
+  const previewedPicture = useDeferredValue(picture);
+  const { sendPicture, isBusy } = useSendPicture(picture);
+
+  return (
+    <Screen
+      header={header}
+      footer={<Button icon={Share} label='Share picture' isBusy={isBusy} onPress={sendPicture} />}
+    >
+      <ScreenScroll>
+        <PictureOptionsCard
+          days={days}
+          options={options}
+          onChange={changes => setDraft({ ...options, ...changes })}
+          onLockedDayCount={onLockedDayCount}
+        />
+        <PicturePreview picture={previewedPicture} />
+      </ScreenScroll>
+    </Screen>
+  );
+}
