@@ -11,9 +11,11 @@ function toStatus(
   }
   const renewal = renewals.find(({ state }) => state === 'subscribed' || state === 'inGracePeriod');
   const isInGracePeriod = renewal?.state === 'inGracePeriod';
+  // The product's only introductory offer is the free trial.
+  const isTrial = entitlement.isIntroductoryOffer && !isInGracePeriod;
   return {
     plus: true,
-    trialEndsAt: entitlement.isFreeTrial && !isInGracePeriod ? entitlement.expirationTime : null,
+    trialEndsAt: isTrial ? entitlement.expirationTime : null,
     periodEndsAt: entitlement.expirationTime,
     willRenew: renewal?.willAutoRenew ?? null,
     paymentIssue: isInGracePeriod ? 'failed' : null,
