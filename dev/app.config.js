@@ -1,3 +1,20 @@
-const appConfig = require('../app.config');
+const {
+  slug,
+  version,
+  platforms,
+  orientation,
+  userInterfaceStyle,
+  extra,
+} = require('../app.config');
 
-module.exports = { ...appConfig, platforms: [...appConfig.platforms, 'web'] };
+// This project runs only in a browser and in Expo Go, so it takes no native config.
+module.exports = {
+  name: 'Youngflood',
+  slug,
+  version,
+  platforms: [...platforms, 'web'],
+  orientation,
+  userInterfaceStyle,
+  ios: { supportsTablet: true },
+  extra,
+};

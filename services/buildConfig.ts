@@ -5,6 +5,8 @@ const buildConfigSchema = z.object({
   backendUrl: z.string(),
   /** Mounting Android's map without a Google Maps key crashes the app. */
   hasAndroidMapKey: z.boolean(),
+  /** Where "Share the app" sends people. */
+  shareUrl: z.string().optional(),
 });
 
 export type BuildConfig = z.infer<typeof buildConfigSchema>;
