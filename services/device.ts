@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
-import { Appearance } from 'react-native';
+import { Appearance, Share } from 'react-native';
 import type { ColorScheme } from '~/lib/theme/palette';
 
 export interface CalendarPreferences {
@@ -14,6 +14,8 @@ export interface Device {
   getCalendarPreferences: () => CalendarPreferences;
   /** Themes the keyboard, pickers and other system views. */
   setColorScheme: (scheme: ColorScheme | 'system') => void;
+  /** Opens the share sheet. It resolves alike whether the text is sent or not. */
+  shareText: (message: string) => Promise<void>;
 }
 
 const MONDAY = 1;
@@ -31,4 +33,8 @@ export const nativeDevice: Device = {
   },
 
   setColorScheme: scheme => Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+
+  async shareText(message) {
+    await Share.share({ message });
+  },
 };

@@ -1,18 +1,16 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { Button, Screen, ScreenHeader, ScreenScroll, showToast, Text } from '~/components/ui';
-import { CheckoutPanel, TierComparison, UpgradeHeadline, useCheckout } from '~/features/plus';
+import { Screen, ScreenHeader, ScreenScroll, showToast } from '~/components/ui';
+import { CheckoutPanel, TierComparison, UpgradeHeadline } from '~/features/plus';
 import { useSetting } from '~/features/settings';
 import { CloseButton } from '../navigation/HeaderButtons';
 import type { RootRoutes } from '../navigation/routes';
 import { runPendingAction } from './useOpenUpgrade';
 
-export function UpgradeScreen({
-  navigation,
-  route,
-}: NativeStackScreenProps<RootRoutes, 'Upgrade'>) {
+type UpgradeScreenProps = NativeStackScreenProps<RootRoutes, 'Upgrade'>;
+
+export function UpgradeScreen({ navigation, route }: UpgradeScreenProps) {
   const { reason } = route.params;
-  const checkout = useCheckout();
   const isPlus = useSetting('plus');
 
   // Plus can also arrive from the store by itself, as when a pending purchase is approved.
@@ -23,25 +21,12 @@ export function UpgradeScreen({
     runPendingAction();
   }, [isPlus, navigation]);
 
-  const header = (
-    <ScreenHeader title='Upgrade' leading={<CloseButton />}>
-      <Button
-        variant='plain'
-        size='compact'
-        label='Restore'
-        isBusy={checkout.runningAction === 'restore'}
-        disabled={checkout.runningAction === 'purchase'}
-        onPress={() => checkout.startAction('restore')}
-      />
-    </ScreenHeader>
-  );
-
   return (
-    <Screen header={header} footer={<CheckoutPanel checkout={checkout} />}>
+    <Screen header={<ScreenHeader title='Upgrade' leading={<CloseButton />} />}>
       <ScreenScroll>
         <UpgradeHeadline reason={reason} />
         <TierComparison reason={reason} />
-        {checkout.offer && <Text variant='detail'>{checkout.offer.terms}</Text>}
+        <CheckoutPanel onStayFree={() => navigation.goBack()} />
       </ScreenScroll>
     </Screen>
   );

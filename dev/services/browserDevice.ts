@@ -1,4 +1,5 @@
 import { nativeDevice, type Device } from '~/services/device';
+import { browserFiles } from './browserFiles';
 
 const { hour12, locale } = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric',
@@ -19,4 +20,11 @@ export const browserDevice: Device = {
   setColorScheme(scheme) {
     document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
   },
+  shareText: content =>
+    browserFiles.shareFile({
+      name: 'message.txt',
+      mimeType: 'text/plain',
+      uti: 'public.plain-text',
+      content,
+    }),
 };

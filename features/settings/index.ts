@@ -1,4 +1,13 @@
+export * from './components/ComfortSection';
+export * from './components/Disclaimer';
+export * from './components/DisplaySection';
 export * from './components/FormatterProvider';
+export * from './components/LegalLinks';
+export * from './components/LegalSheet';
+export * from './components/SettingsSection';
+export * from './components/ShareAppRow';
 export { useFormatter } from './hooks/useFormatter';
+export * from './model/bundledCredits';
+export * from './model/legalDocuments';
 export * from './model/settings';
 export * from './store/settingsStore';

@@ -2,11 +2,12 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { Banner, Button, Skeleton, Text } from '~/components/ui';
-import type { Checkout } from '../hooks/useCheckout';
+import { LegalLinks } from '~/features/settings';
+import { useCheckout } from '../hooks/useCheckout';
 
-/** The store's price, the purchase button and the outcome of the last attempt. */
-export function CheckoutPanel({ checkout }: { checkout: Checkout }) {
-  const { offer, isOfferLoading, notice, runningAction, startAction } = checkout;
+/** The store's price and terms, the ways to get Plus, and the outcome of the last attempt. */
+export function CheckoutPanel({ onStayFree }: { onStayFree: () => void }) {
+  const { offer, isOfferLoading, notice, runningAction, startAction } = useCheckout();
   return (
     <View className='gap-2'>
       {notice && (
@@ -34,6 +35,23 @@ export function CheckoutPanel({ checkout }: { checkout: Checkout }) {
           />
         </>
       )}
+      <View className='flex-row flex-wrap justify-center'>
+        <Button variant='plain' size='compact' label='Stay on free' onPress={onStayFree} />
+        <Button
+          variant='plain'
+          size='compact'
+          label='Restore'
+          isBusy={runningAction === 'restore'}
+          disabled={runningAction === 'purchase'}
+          onPress={() => startAction('restore')}
+        />
+      </View>
+      {offer && (
+        <Text variant='caption' className='text-center'>
+          {offer.terms}
+        </Text>
+      )}
+      <LegalLinks />
     </View>
   );
 }

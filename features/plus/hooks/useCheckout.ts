@@ -15,8 +15,6 @@ interface CheckoutNotice {
   onRetry?: () => void;
 }
 
-export type Checkout = ReturnType<typeof useCheckout>;
-
 /** The store's offer, and the state of a purchase or restore. */
 export function useCheckout() {
   const services = useServices();

@@ -16,7 +16,7 @@ function formatPeriod({ unit, count }: BillingPeriod): string {
 export function describeOffer({ displayPrice, period, trial }: PlusOffer, storeName: string) {
   const frequency = period.count === 1 ? `a ${period.unit}` : `every ${formatPeriod(period)}`;
   const price = `${displayPrice} ${frequency}`;
-  const renewalTerms = `Plus renews automatically at ${price} until you cancel in ${storeName}, at least 24 hours before a renewal.`;
+  const renewalTerms = `Youngflood Plus renews automatically at ${price} until you cancel in ${storeName}, at least 24 hours before a renewal.`;
   if (!trial) {
     return {
       price,

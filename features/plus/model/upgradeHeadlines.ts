@@ -1,8 +1,8 @@
-import { TIER_LIMITS, type TierLimits, type UpgradeReason } from './tier';
+import { TIER_LIMITS, type UpgradeReason } from './tier';
 
 const { free, plus } = TIER_LIMITS;
 
-export interface Headline {
+interface Headline {
   title: string;
   message: string;
 }
@@ -34,38 +34,3 @@ export const REASON_HEADLINES: Record<UpgradeReason, Headline> = {
     message: 'Free shows this month. Plus shows where and when each fish is at its best.',
   },
 };
-
-function formatLimit(limit: number): string {
-  return limit === Infinity ? 'Unlimited' : String(limit);
-}
-
-interface Benefit {
-  reason: UpgradeReason;
-  label: string;
-  /** `null` for a tier that lacks the benefit. */
-  describeLimit: (limits: TierLimits) => string | null;
-}
-
-export const BENEFITS: Benefit[] = [
-  {
-    reason: 'forecastDays',
-    label: 'Forecast',
-    describeLimit: limits => `${limits.forecastDays} days`,
-  },
-  {
-    reason: 'hasPlanner',
-    label: 'Planner',
-    describeLimit: limits => (limits.hasPlanner ? '6 months' : null),
-  },
-  { reason: 'maxMarks', label: 'Marks', describeLimit: limits => formatLimit(limits.maxMarks) },
-  {
-    reason: 'maxStars',
-    label: 'Starred fish',
-    describeLimit: limits => formatLimit(limits.maxStars),
-  },
-  {
-    reason: 'hasAllMonths',
-    label: 'Seasons',
-    describeLimit: limits => (limits.hasAllMonths ? 'All year' : 'This month'),
-  },
-];

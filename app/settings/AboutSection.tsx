@@ -1,0 +1,34 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Database from 'lucide-react-native/icons/database';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
+import { Icon, ListRow, type ListRowProps } from '~/components/ui';
+import {
+  LegalSheet,
+  PRIVACY_POLICY,
+  SettingsSection,
+  ShareAppRow,
+  TERMS_OF_USE,
+} from '~/features/settings';
+import { CreditsSheet } from './CreditsSheet';
+
+function DisclosureRow(props: ListRowProps) {
+  return <ListRow trailing={<Icon as={ChevronRight} color='muted-foreground' />} {...props} />;
+}
+
+export function AboutSection() {
+  const [openSheet, setOpenSheet] = useState<'credits' | 'privacy' | 'terms' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  return (
+    <SettingsSection title='About' isList>
+      <DisclosureRow icon={Database} title='Data credits' onPress={() => setOpenSheet('credits')} />
+      <DisclosureRow icon={EyeOff} title='Privacy' onPress={() => setOpenSheet('privacy')} />
+      <DisclosureRow icon={FileText} title='Terms of use' onPress={() => setOpenSheet('terms')} />
+      <ShareAppRow />
+      {openSheet === 'credits' && <CreditsSheet onClose={closeSheet} />}
+      {openSheet === 'privacy' && <LegalSheet document={PRIVACY_POLICY} onClose={closeSheet} />}
+      {openSheet === 'terms' && <LegalSheet document={TERMS_OF_USE} onClose={closeSheet} />}
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,17 @@
+import { useSiteForecast } from '~/features/forecast';
+import { useSelectedMark, type Mark } from '~/features/mark';
+import { Disclaimer, SettingsSection } from '~/features/settings';
+
+function MarkDisclaimer({ mark }: { mark: Mark }) {
+  const { sunMoon, tides } = useSiteForecast(mark, { dayCount: 1 }).replies;
+  return <Disclaimer country={(sunMoon ?? tides)?.zone.country} />;
+}
+
+export function DisclaimerSection() {
+  const mark = useSelectedMark();
+  return (
+    <SettingsSection title='Before you go'>
+      {mark ? <MarkDisclaimer mark={mark} /> : <Disclaimer country={undefined} />}
+    </SettingsSection>
+  );
+}

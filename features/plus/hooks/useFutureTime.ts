@@ -1,0 +1,6 @@
+import { useClockValue } from '~/hooks/useNow';
+
+/** `time` until it passes, and `null` from then on. */
+export function useFutureTime(time: number | null): number | null {
+  return useClockValue(now => (time !== null && now < time ? time : null));
+}
