@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { z } from 'zod';
 
-const buildConfigSchema = z.object({
+export const buildConfigSchema = z.object({
   backendUrl: z.string(),
   /** Mounting Android's map without a Google Maps key crashes the app. */
   hasAndroidMapKey: z.boolean(),

@@ -48,7 +48,7 @@ export function createNotificationReminders(): ReminderService {
       await createChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body },
+        content: { title, body, sound: true },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: time,
