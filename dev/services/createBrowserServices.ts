@@ -6,6 +6,7 @@ import { browserFiles } from './browserFiles';
 import { browserNetwork } from './browserNetwork';
 import { browserPickers } from './browserPickers';
 import { browserReminders } from './browserReminders';
+import { BrowserMap } from './map/BrowserMap';
 
 /** `localStorage` holds about 5.2 million characters in all. */
 const CACHE_BUDGET_CHARS = 4_800_000;
@@ -19,6 +20,7 @@ export function createBrowserServices(): PlatformServices {
     network: browserNetwork,
     pickers: browserPickers,
     reminders: browserReminders,
+    SatelliteMap: BrowserMap,
     storage: AsyncStorage,
   };
 }

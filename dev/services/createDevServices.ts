@@ -6,6 +6,7 @@ import { readUrlParameters } from '../readUrlParameters';
 import { getDevBackendUrl, sendDevRequest } from './devBackend';
 import { devBilling } from './devBilling';
 import { devClock } from './devClock';
+import { devLocation } from './devLocation';
 import { createDevNetwork } from './devNetwork';
 import type { PlatformServices } from './platformServices';
 
@@ -26,6 +27,7 @@ export async function createDevServices(): Promise<Services> {
     backend: createHttpBackend(backendUrl, sendDevRequest),
     billing: devBilling,
     clock: devClock,
+    location: devLocation,
     network: createDevNetwork(platformServices.network),
   };
 }

@@ -1,0 +1,11 @@
+import { parseCoordinates } from './parseCoordinates';
+
+const TWO_LETTERS = /\p{L}\p{M}*\p{L}/u;
+const DECIMAL_OR_DEGREES = /\d[.,]\d|\d°/;
+
+/** Whether `text` may go to the place search. A position, even half typed, stays on the phone. */
+export function isPlaceName(text: string): boolean {
+  if (!TWO_LETTERS.test(text) || DECIMAL_OR_DEGREES.test(text)) return false;
+  const { position, problem } = parseCoordinates(text);
+  return !position && problem !== 'linkWithoutPosition' && problem !== 'tooLong';
+}
