@@ -3,6 +3,7 @@ const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 /** Packages that ship untranspiled or ESM-only code. */
 const TRANSPILED_PACKAGES = [
   '@exodus/bytes',
+  '@nodable/entities',
   '@rn-primitives',
   '@shopify/react-native-skia',
   'encoding-sniffer',

@@ -1,9 +1,10 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text } from '~/components/ui';
-import { SelectedMarkButton } from '~/features/mark';
+import { Icon, showSaveError, Text } from '~/components/ui';
+import { MarkRowList, SelectedMarkButton, selectMark, type Mark } from '~/features/mark';
 import { SectionLink } from './SectionLink';
 import { SECTIONS } from './sections';
 
@@ -25,6 +26,36 @@ export function Sidebar({ navigation, state, isPermanent }: SidebarProps) {
     navigation.closeDrawer();
   }
 
+  /** The planner and the guide stay open and follow the selected mark. */
+  function openMark({ id: markId }: Mark) {
+    const sectionRoute = state.routes[state.index];
+    const isOnTimeline = sectionRoute && getFocusedRouteNameFromRoute(sectionRoute) === 'Timeline';
+    if ((currentSection === 'Planner' || currentSection === 'Species') && !isOnTimeline) {
+      selectMark(markId).catch(showSaveError);
+    } else {
+      navigation.navigate('Marks', { screen: 'Timeline', params: { markId }, pop: true });
+    }
+  }
+
+  const menu = (
+    <View className='gap-1'>
+      <View className='mb-2 flex-row items-center gap-3 px-2'>
+        <Icon as={Waves} color='primary' size={28} />
+        <Text className='shrink font-bold text-2xl'>Youngflood</Text>
+      </View>
+      {!isPermanent && <SelectedMarkButton className='mb-3' />}
+      {SECTIONS.map(section => (
+        <SectionLink
+          key={section.name}
+          label={section.name}
+          icon={section.icon}
+          isCurrent={section.name === currentSection}
+          onPress={() => openSection(section)}
+        />
+      ))}
+    </View>
+  );
+
   return (
     <View
       role='navigation'
@@ -32,22 +63,11 @@ export function Sidebar({ navigation, state, isPermanent }: SidebarProps) {
       className='flex-1'
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
     >
-      <ScrollView contentContainerClassName='gap-1 p-4'>
-        <View className='mb-2 flex-row items-center gap-3 px-2'>
-          <Icon as={Waves} color='primary' size={28} />
-          <Text className='shrink font-bold text-2xl'>Youngflood</Text>
-        </View>
-        {!isPermanent && <SelectedMarkButton className='mb-3' />}
-        {SECTIONS.map(section => (
-          <SectionLink
-            key={section.name}
-            label={section.name}
-            icon={section.icon}
-            isCurrent={section.name === currentSection}
-            onPress={() => openSection(section)}
-          />
-        ))}
-      </ScrollView>
+      {isPermanent ? (
+        <MarkRowList header={menu} onPress={openMark} />
+      ) : (
+        <ScrollView contentContainerClassName='p-4'>{menu}</ScrollView>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { marksTable, selectedMarkTable } from '~/features/mark';
+import { markOrderTable, marksTable, selectedMarkTable } from '~/features/mark';
 import { settingsTable } from '~/features/settings';
 import type { TableHandle } from '~/lib/persistence';
 
@@ -12,5 +12,6 @@ export interface StoredTable {
 export const STORED_TABLES: StoredTable[] = [
   { table: marksTable, description: 'marks' },
   { table: selectedMarkTable, description: 'choice of mark' },
+  { table: markOrderTable, description: 'order of marks' },
   { table: settingsTable, description: 'settings' },
 ];

@@ -22,3 +22,10 @@ export const storedMarkSchema = z.object({
 });
 
 export type Mark = z.infer<typeof storedMarkSchema>;
+
+/** A mark that has no id yet. Only one from a backup has a `createdAt`. */
+export type UnsavedMark = Omit<Mark, 'id' | 'createdAt'> & Partial<Pick<Mark, 'createdAt'>>;
+
+/** Both lengths are in Unicode code points. */
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTES_LENGTH = 20_000;

@@ -1,0 +1,47 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { ChoiceField, TextField } from '~/components/form';
+import { ScreenScroll } from '~/components/ui';
+import { COMPASS_POINTS } from '~/lib/geo';
+import type { MarkDraftForm } from '../../hooks/useMarkDraftForm';
+import { NO_FACING } from '../../model/markDraft';
+import { MARK_KIND_CHOICES } from '../../model/markKindChoices';
+import { PositionFields } from './PositionFields';
+
+const FACING_CHOICES = [
+  { value: NO_FACING, label: 'Not set' },
+  ...COMPASS_POINTS.map(point => ({ value: point, label: point })),
+];
+
+export function MarkEditor({ form }: { form: MarkDraftForm }) {
+  const { control } = form;
+  const kind = useWatch({ control, name: 'kind' });
+  return (
+    <ScreenScroll contentContainerClassName='lg:max-w-5xl lg:flex-row lg:gap-6'>
+      <View className='gap-3 lg:flex-1'>
+        <PositionFields form={form} />
+      </View>
+      <View className='gap-4 lg:flex-1'>
+        <TextField control={control} name='name' label='Name' autoCapitalize='words' />
+        <ChoiceField control={control} name='kind' label='Kind' choices={MARK_KIND_CHOICES} />
+        {kind === 'shore' && (
+          <ChoiceField
+            control={control}
+            name='facing'
+            label='Facing'
+            hint='The way you look out to sea. It tells an onshore wind from an offshore one.'
+            choices={FACING_CHOICES}
+          />
+        )}
+        <TextField
+          control={control}
+          name='notes'
+          label='Notes'
+          placeholder='Ground, access, parking, what works here'
+          multiline
+          className='min-h-28'
+        />
+      </View>
+    </ScreenScroll>
+  );
+}

@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { Text } from '~/components/ui';
+import { useFormatter } from '~/features/settings';
+import { useNow } from '~/hooks/useNow';
+import { mergeClasses } from '~/lib/mergeClasses';
+import { useMarkSummary, type MarkSummaryOptions } from '../../hooks/useMarkSummary';
+import type { Mark } from '../../model/mark';
+import { MARK_KIND_DISPLAY } from '../../model/markKindChoices';
+import { CurrentComfort } from '../card/CurrentComfort';
+import { MarkClockNote } from '../card/MarkClockNote';
+
+export interface MarkRowProps extends MarkSummaryOptions {
+  isSelected: boolean;
+  onPress: (mark: Mark) => void;
+}
+
+/** A mark's name, its next high and low water, and its comfort now. */
+export const MarkRow = memo(function MarkRow({
+  isSelected,
+  onPress,
+  ...summaryOptions
+}: MarkRowProps) {
+  const { mark } = summaryOptions;
+  const formatter = useFormatter();
+  const now = useNow();
+  const { conditions } = useMarkSummary(summaryOptions);
+  const nextTurns = conditions?.turns
+    .filter(turn => turn.time >= now)
+    .slice(0, 2)
+    .map(turn => `${turn.type} ${formatter.formatTime(turn.time, conditions.zone)}`)
+    .join(' · ');
+  return (
+    <Pressable
+      role='button'
+      aria-current={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      className={mergeClasses(
+        'mb-1 rounded-xl border px-3 py-2.5 active:bg-muted',
+        isSelected ? 'border-primary' : 'border-transparent',
+      )}
+      onPress={() => onPress(mark)}
+    >
+      <View className='min-h-7 flex-row flex-wrap items-center justify-between gap-x-2'>
+        <Text variant='strong' numberOfLines={2} className='shrink'>
+          {mark.name}
+        </Text>
+        {conditions && <CurrentComfort conditions={conditions} />}
+      </View>
+      <Text variant='detail'>{nextTurns || MARK_KIND_DISPLAY[mark.kind].label}</Text>
+      {conditions && <MarkClockNote zone={conditions.zone} />}
+    </Pressable>
+  );
+});

@@ -1,0 +1,46 @@
+import { roundTo } from '~/lib/math';
+import type { ImportPlan } from '../../model/importPlan';
+import { MAX_NOTES_LENGTH, type Mark } from '../../model/mark';
+import type { GpxContents, Waypoint } from '../../model/waypoint';
+import { truncateText } from '../markText';
+
+/** About 0.1 m. A mark that has been through a plotter comes back with fewer digits. */
+const POSITION_DECIMALS = 6;
+
+function getIdentityKey({ name, lat, lon }: Waypoint): string {
+  return `${roundTo(lat, POSITION_DECIMALS)} ${roundTo(lon, POSITION_DECIMALS)} ${name}`;
+}
+
+/** Repeats become one waypoint that holds the notes of each. */
+function mergeRepeats(waypoints: readonly Waypoint[]): Waypoint[] {
+  const groups = new Map<string, { waypoint: Waypoint; notes: Set<string> }>();
+  for (const waypoint of waypoints) {
+    // Marks in a backup may share a name and position, and still differ in kind or station.
+    const isFromBackup = waypoint.kind !== undefined;
+    const key = isFromBackup ? JSON.stringify(waypoint) : getIdentityKey(waypoint);
+    const group = groups.get(key) ?? { waypoint, notes: new Set() };
+    if (waypoint.notes) group.notes.add(waypoint.notes);
+    groups.set(key, group);
+  }
+  return [...groups.values()].map(({ waypoint, notes }) => ({
+    ...waypoint,
+    notes: truncateText([...notes].join('\n'), MAX_NOTES_LENGTH) || waypoint.notes,
+  }));
+}
+
+/** Leaves out waypoints with a saved mark's name and position, and repeats within the file. */
+export function planImport(contents: GpxContents, savedMarks: readonly Mark[]): ImportPlan {
+  const savedKeys = new Set(savedMarks.map(getIdentityKey));
+  const unsaved = contents.waypoints.filter(waypoint => !savedKeys.has(getIdentityKey(waypoint)));
+  const distinct = mergeRepeats(unsaved);
+  return {
+    waypoints: distinct,
+    truncatedCount: contents.truncatedCount,
+    skipCounts: {
+      invalid: contents.invalidCount,
+      alreadySaved: contents.waypoints.length - unsaved.length,
+      repeated: unsaved.length - distinct.length,
+      notChosen: 0,
+    },
+  };
+}
