@@ -1,0 +1,33 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Card, Icon, ListRow, Text } from '~/components/ui';
+import type { Area } from '../model/area';
+import { getCountryQualifier } from '../util/describeArea';
+import type { CountryGroup } from '../util/groupAreas';
+
+export interface CountryCardProps {
+  country: CountryGroup;
+  /** The line under an area's name. */
+  describeArea: (area: Area) => string;
+  onOpenArea: (area: Area) => void;
+}
+
+export function CountryCard({ country, describeArea, onOpenArea }: CountryCardProps) {
+  return (
+    <Card className='mb-2 p-1'>
+      {country.areas.some(getCountryQualifier) && (
+        <Text role='heading' aria-level={3} variant='label' className='px-3 pt-2 text-primary'>
+          {country.countryName}
+        </Text>
+      )}
+      {country.areas.map(area => (
+        <ListRow
+          key={area.code}
+          title={area.name}
+          description={describeArea(area)}
+          trailing={<Icon as={ChevronRight} color='muted-foreground' />}
+          onPress={() => onOpenArea(area)}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,7 @@
+export * from './api/areas';
+export * from './api/findArea';
+export * from './components/CoverageList';
+export * from './components/NotCoveredState';
+export type { Area } from './model/area';
+export * from './util/describeArea';
+export * from './util/sortAreasByDistance';

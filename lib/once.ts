@@ -1,0 +1,5 @@
+/** Defers `createValue` until the first call, and returns its result from then on. */
+export function once<Value extends object>(createValue: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= createValue());
+}
