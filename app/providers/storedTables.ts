@@ -1,5 +1,6 @@
 import { markOrderTable, marksTable, selectedMarkTable } from '~/features/mark';
 import { settingsTable } from '~/features/settings';
+import { starsTable, targetSpeciesTable } from '~/features/species';
 import type { TableHandle } from '~/lib/persistence';
 
 export interface StoredTable {
@@ -14,4 +15,6 @@ export const STORED_TABLES: StoredTable[] = [
   { table: selectedMarkTable, description: 'choice of mark' },
   { table: markOrderTable, description: 'order of marks' },
   { table: settingsTable, description: 'settings' },
+  { table: starsTable, description: 'starred species' },
+  { table: targetSpeciesTable, description: 'choice of species' },
 ];

@@ -1,11 +1,62 @@
-import { Screen, ScreenHeader } from '~/components/ui';
-import { MenuButton } from '../navigation/HeaderButtons';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useCallback, useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Screen } from '~/components/ui';
+import { useSelectedMark } from '~/features/mark';
+import { clearBrowsedArea, SpeciesBrowser, useGuideLocation } from '~/features/species';
+import { useIsTablet } from '~/hooks/useIsTablet';
+import { useLayoutSize } from '~/hooks/useLayoutSize';
+import type { SpeciesRoutes } from '../navigation/routes';
 import { StorageNotices } from '../StorageNotices';
+import { useOpenUpgrade } from '../upgrade/useOpenUpgrade';
+import { GuideHeader } from './GuideHeader';
+import { SpeciesPane } from './SpeciesPane';
 
-export function SpeciesScreen() {
+/** Gives each pane the width of a small phone. An upright tablet has less beside its sidebar. */
+const MIN_TWO_PANE_WIDTH = 680;
+
+export function SpeciesScreen({
+  navigation,
+}: NativeStackScreenProps<SpeciesRoutes, 'SpeciesList'>) {
+  const mark = useSelectedMark();
+  const location = useGuideLocation(mark);
+  const openUpgrade = useOpenUpgrade();
+  const [size, handleLayout] = useLayoutSize();
+  const hasTwoPanes = useIsTablet() && size !== null && size.width >= MIN_TWO_PANE_WIDTH;
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  // Selecting another mark returns the guide to that mark's area.
+  useEffect(() => clearBrowsedArea, [mark?.id]);
+
+  const openSpecies = useCallback(
+    (speciesId: string) => {
+      Keyboard.dismiss();
+      setSelectedId(speciesId);
+      if (!hasTwoPanes) navigation.navigate('SpeciesDetail', { speciesId });
+    },
+    [hasTwoPanes, navigation],
+  );
+
   return (
-    <Screen header={<ScreenHeader title='Species' leading={<MenuButton />} />}>
-      <StorageNotices />
+    <Screen>
+      <View className='flex-1 flex-row' onLayout={handleLayout}>
+        <View className={hasTwoPanes ? 'w-[360px]' : 'flex-1'}>
+          <GuideHeader isAtMark={location.markName !== null} />
+          <StorageNotices />
+          <SpeciesBrowser
+            location={location}
+            selectedId={hasTwoPanes ? selectedId : null}
+            onSelect={openSpecies}
+            onOpenCoverage={() => navigation.navigate('Coverage')}
+            onUpgrade={openUpgrade}
+          />
+        </View>
+        {hasTwoPanes && (
+          <View className='flex-1 border-l border-border'>
+            <SpeciesPane speciesId={selectedId} />
+          </View>
+        )}
+      </View>
     </Screen>
   );
 }

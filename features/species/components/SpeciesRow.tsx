@@ -1,0 +1,64 @@
+import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Icon, PressableCard, Text } from '~/components/ui';
+import { mergeClasses } from '~/lib/mergeClasses';
+import type { SpeciesItem } from '../model/guideList';
+import { SEASON_LABELS } from '../model/labels';
+import { capitalizeName } from '../util/names';
+import { SeasonBadge } from './SeasonBadge';
+import { SpeciesSilhouette } from './SpeciesSilhouette';
+
+interface SpeciesRowProps extends SpeciesItem {
+  isSelected: boolean;
+  onPress: (speciesId: string) => void;
+}
+
+export const SpeciesRow = memo(function SpeciesRow({
+  species,
+  state,
+  isStarred,
+  matchedName,
+  isSelected,
+  onPress,
+}: SpeciesRowProps) {
+  const labelParts = [
+    species.commonName,
+    species.scientificName,
+    matchedName && `also called ${matchedName}`,
+    state && SEASON_LABELS[state],
+    isStarred && 'starred',
+    isSelected && 'selected',
+  ];
+  return (
+    <PressableCard
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      className={mergeClasses(
+        'mb-2 flex-row items-center gap-3 px-3 py-2.5',
+        isSelected && 'border-primary bg-accent',
+      )}
+      onPress={() => onPress(species.id)}
+    >
+      <SpeciesSilhouette form={species.form} className='w-[64px]' />
+      <View className='flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1'>
+        <View className='shrink grow basis-28'>
+          <View className='flex-row items-center gap-1.5'>
+            <Text variant='strong' className='shrink leading-5'>
+              {species.commonName}
+            </Text>
+            {isStarred && <Icon as={Star} color='primary' size={14} isFilled />}
+          </View>
+          <Text variant='detail' className='font-italic'>
+            {species.scientificName}
+          </Text>
+          {matchedName !== undefined && (
+            <Text variant='label' className='text-primary'>
+              Also called {capitalizeName(matchedName)}
+            </Text>
+          )}
+        </View>
+        {state && <SeasonBadge state={state} />}
+      </View>
+    </PressableCard>
+  );
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ChoiceGroup, MultiChoiceGroup, type Choice } from '~/components/ui';
+import { isSearchQuery } from '../../api/listSections';
+import type { GuideTab } from '../../model/guideList';
+import type { Access } from '../../model/species';
+import { editGuideView, useGuideView } from '../../store/guideViewStore';
+
+const TABS: Choice<GuideTab>[] = [
+  { value: 'here', label: 'Here' },
+  { value: 'all', label: 'All species' },
+  { value: 'starred', label: 'My species' },
+];
+
+const ACCESS_CHOICES: Choice<Access>[] = [
+  { value: 'shore', label: 'Shore' },
+  { value: 'boat', label: 'Boat' },
+];
+
+/** `children` are further controls, beside the Shore and Boat filters. */
+export function GuideFilters({ children }: { children: ReactNode }) {
+  const { query, tab, access } = useGuideView();
+  return (
+    <>
+      {!isSearchQuery(query) && (
+        <ChoiceGroup
+          label='List'
+          choices={TABS}
+          value={tab}
+          onChange={value => editGuideView({ tab: value })}
+        />
+      )}
+      <View className='flex-row flex-wrap items-center gap-2'>
+        <View className='max-w-full grow items-start'>
+          <MultiChoiceGroup
+            label='Fishing from'
+            choices={ACCESS_CHOICES}
+            value={access}
+            onChange={value => editGuideView({ access: value })}
+          />
+        </View>
+        {children}
+      </View>
+    </>
+  );
+}

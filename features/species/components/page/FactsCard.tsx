@@ -1,0 +1,30 @@
+import { Card, Stat } from '~/components/ui';
+import { useTierLimits } from '~/features/plus';
+import { useFormatter } from '~/features/settings';
+import { getSeason } from '../../api/seasons';
+import type { GuideLocation } from '../../model/guideLocation';
+import type { Species } from '../../model/species';
+import { getPrimeFact, getSeasonFact, getSizeFact } from '../../util/facts';
+
+interface FactsCardProps {
+  species: Species;
+  location: GuideLocation;
+}
+
+const STAT_CLASSES = 'max-w-full grow';
+
+export function FactsCard({ species, location }: FactsCardProps) {
+  const formatter = useFormatter();
+  const { hasAllMonths } = useTierLimits();
+  const season = location.area && getSeason(species, location.area);
+  const hasLocation = location.area !== null || location.markName !== null;
+  return (
+    <Card className='flex-row flex-wrap gap-x-4 gap-y-3'>
+      {hasLocation && (
+        <Stat {...getSeasonFact(season, location, hasAllMonths)} className={STAT_CLASSES} />
+      )}
+      <Stat {...getSizeFact(species, formatter)} className={STAT_CLASSES} />
+      <Stat {...getPrimeFact(season ? season.prime : species.prime)} className={STAT_CLASSES} />
+    </Card>
+  );
+}

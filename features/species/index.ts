@@ -1,0 +1,10 @@
+export * from './api/profiles';
+export { countAreaSpecies } from './api/seasons';
+export * from './components/browser/SpeciesBrowser';
+export * from './components/page/SpeciesPage';
+export * from './components/prime/PrimeTimeChip';
+export * from './hooks/useGuideLocation';
+export { usePrimeTime, type PrimeTime } from './hooks/usePrimeTime';
+export { browseArea, clearBrowsedArea } from './store/guideViewStore';
+export * from './store/starsTable';
+export { targetSpeciesTable } from './store/targetSpeciesStore';

@@ -1,0 +1,9 @@
+import type { SeasonState } from './season';
+
+export const SEASON_LABELS: Record<SeasonState, string> = {
+  best: 'At its best',
+  inSeason: 'In season',
+  outOfSeason: 'Out of season',
+};
+
+export const NO_PRIME_TIME_MESSAGE = 'No prime time recorded here';

@@ -1,0 +1,57 @@
+import { MISSING_VALUE, type Formatter, type QuantityFormat } from '~/lib/format';
+import type { GuideLocation } from '../model/guideLocation';
+import { NO_PRIME_TIME_MESSAGE, SEASON_LABELS } from '../model/labels';
+import type { Prime } from '../model/prime';
+import type { Season } from '../model/season';
+import type { Species } from '../model/species';
+import { getSeasonState } from './calendar';
+import { formatMonth, summarizeSeason } from './formatMonths';
+import { describePrime } from './prime';
+
+export interface Fact {
+  label: string;
+  value: string;
+  detail?: string;
+}
+
+/** "0.05", "0.4", "2.5", "35": a usual size is too rough for more digits. */
+function formatRoughNumber(value: number): string {
+  if (value >= 10) return String(Math.round(value));
+  return String(Number(value.toPrecision(value < 1 ? 1 : 2)));
+}
+
+function formatWeightRange(rangeKg: readonly number[], weight: QuantityFormat): string {
+  return `${rangeKg.map(kg => formatRoughNumber(weight.convert(kg))).join('–')} ${weight.symbol}`;
+}
+
+export function getSizeFact(
+  { usualCm: [minCm, maxCm], usualKg }: Pick<Species, 'usualCm' | 'usualKg'>,
+  { length, weight }: Formatter,
+): Fact {
+  return {
+    label: 'Usual size',
+    value: `${length.formatNumber(minCm)}–${length.format(maxCm)}`,
+    detail: usualKg && formatWeightRange(usualKg, weight),
+  };
+}
+
+/** Without `hasAllMonths`, it says nothing of other months. */
+export function getSeasonFact(
+  season: Season | null,
+  { area, markName, currentMonth }: GuideLocation,
+  hasAllMonths: boolean,
+): Fact {
+  const label = markName === null ? 'Here now' : `At ${markName} now`;
+  if (!area) return { label, value: 'Not covered here' };
+  if (!season) return { label, value: 'Not listed', detail: 'in this area' };
+  return {
+    label,
+    value: SEASON_LABELS[getSeasonState(season, currentMonth)],
+    detail: hasAllMonths ? summarizeSeason(season) : `in ${formatMonth(currentMonth, 'long')}`,
+  };
+}
+
+export function getPrimeFact(prime: Prime | null | undefined): Fact {
+  const [value = MISSING_VALUE, detail] = prime ? describePrime(prime) : [];
+  return { label: 'Prime time', value, detail: prime ? detail : NO_PRIME_TIME_MESSAGE };
+}
