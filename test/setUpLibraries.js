@@ -12,3 +12,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+
+// Loads the real library with no global Buffer, as on a phone. With one, it would take Expo's
+// UTF-8-only TextDecoder for Node's and throw.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const { Buffer } = global;
+  delete global.Buffer;
+  const library = jest.requireActual('@exodus/bytes/encoding.js');
+  global.Buffer = Buffer;
+  return library;
+});
