@@ -1,16 +1,23 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { addMarks, createDraftFromPlace } from '~/features/mark';
+import { showToast } from '~/components/ui';
+import { addMarks, createDraftFromPlace, type UnsavedMark } from '~/features/mark';
 import { useServices } from '~/hooks/useServices';
 import type { MarksRoutes } from '../navigation/routes';
 import { MarkEditorScreen } from './MarkEditorScreen';
 
 export function AddMarkScreen({ route }: NativeStackScreenProps<MarksRoutes, 'AddMark'>) {
   const services = useServices();
+
+  async function saveMark(mark: UnsavedMark) {
+    await addMarks(services, [mark]);
+    showToast({ message: 'Mark added' });
+  }
+
   return (
     <MarkEditorScreen
       title='Add mark'
       initialDraft={createDraftFromPlace(route.params?.place)}
-      onSave={mark => addMarks(services, [mark])}
+      onSave={saveMark}
     />
   );
 }

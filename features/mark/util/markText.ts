@@ -1,8 +1,10 @@
 const LINE_BREAKS_AND_CONTROLS = /[\p{Cc}\u2028\u2029]+/u;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Trims `text` and joins its lines with single spaces. Spacing within a line is kept. */
 export function toSingleLine(text: string): string {
   return text
+    .replaceAll(NO_BREAK_SPACE, ' ')
     .split(LINE_BREAKS_AND_CONTROLS)
     .map(line => line.trim())
     .filter(line => line !== '')

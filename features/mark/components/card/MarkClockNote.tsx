@@ -1,9 +1,9 @@
 import { Text } from '~/components/ui';
 import { useClockValue } from '~/hooks/useNow';
+import { describeForeignTimeZone } from '~/lib/format';
 import type { TimeZone } from '~/lib/timeZone';
-import { describeMarkClock } from '../../util/describeMarkClock';
 
 export function MarkClockNote({ zone }: { zone: TimeZone }) {
-  const note = useClockValue(now => describeMarkClock(zone, now));
+  const note = useClockValue(now => describeForeignTimeZone(zone, now));
   return note !== null && <Text variant='caption'>{note}</Text>;
 }

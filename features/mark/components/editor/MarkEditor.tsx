@@ -2,16 +2,10 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ChoiceField, TextField } from '~/components/form';
 import { ScreenScroll } from '~/components/ui';
-import { COMPASS_POINTS } from '~/lib/geo';
 import type { MarkDraftForm } from '../../hooks/useMarkDraftForm';
-import { NO_FACING } from '../../model/markDraft';
 import { MARK_KIND_CHOICES } from '../../model/markKindChoices';
+import { FacingField } from './FacingField';
 import { PositionFields } from './PositionFields';
-
-const FACING_CHOICES = [
-  { value: NO_FACING, label: 'Not set' },
-  ...COMPASS_POINTS.map(point => ({ value: point, label: point })),
-];
 
 export function MarkEditor({ form }: { form: MarkDraftForm }) {
   const { control } = form;
@@ -24,15 +18,7 @@ export function MarkEditor({ form }: { form: MarkDraftForm }) {
       <View className='gap-4 lg:flex-1'>
         <TextField control={control} name='name' label='Name' autoCapitalize='words' />
         <ChoiceField control={control} name='kind' label='Kind' choices={MARK_KIND_CHOICES} />
-        {kind === 'shore' && (
-          <ChoiceField
-            control={control}
-            name='facing'
-            label='Facing'
-            hint='The way you look out to sea. It tells an onshore wind from an offshore one.'
-            choices={FACING_CHOICES}
-          />
-        )}
+        {kind === 'shore' && <FacingField control={control} />}
         <TextField
           control={control}
           name='notes'

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useVisibleMarkIds } from '../../hooks/useVisibleMarkIds';
@@ -25,12 +25,19 @@ export function MarkCardList({ marks, isVisible, checkedIds, ...callbacks }: Mar
   const { visibleIds, viewabilityProps } = useVisibleMarkIds();
   const [notice, setNotice] = useState<string | null>(null);
   const columnCount = Math.max(1, Math.floor((size?.width ?? 0) / (MIN_COLUMN_WIDTH * fontScale)));
+
+  // A new first mark means an addition, a search or another order, each of which starts at the top.
+  const listRef = useRef<FlatList<Mark>>(null);
+  const firstId = marks[0]?.id;
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [firstId]);
+
   return (
     <View className='flex-1' onLayout={handleLayout}>
       {size && (
         <FlatList
           // FlatList cannot change `numColumns` while it is mounted.
           key={columnCount}
+          ref={listRef}
           numColumns={columnCount}
           data={marks}
           initialNumToRender={4}

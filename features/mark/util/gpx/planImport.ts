@@ -15,9 +15,10 @@ function getIdentityKey({ name, lat, lon }: Waypoint): string {
 function mergeRepeats(waypoints: readonly Waypoint[]): Waypoint[] {
   const groups = new Map<string, { waypoint: Waypoint; notes: Set<string> }>();
   for (const waypoint of waypoints) {
+    const { name, lat, lon, kind } = waypoint;
     // Marks in a backup may share a name and position, and still differ in kind or station.
-    const isFromBackup = waypoint.kind !== undefined;
-    const key = isFromBackup ? JSON.stringify(waypoint) : getIdentityKey(waypoint);
+    const isFromBackup = kind !== undefined;
+    const key = JSON.stringify(isFromBackup ? waypoint : [name, lat, lon]);
     const group = groups.get(key) ?? { waypoint, notes: new Set() };
     if (waypoint.notes) group.notes.add(waypoint.notes);
     groups.set(key, group);
