@@ -1,8 +1,10 @@
 import { View } from 'react-native';
+import { Text } from '~/components/ui';
 import {
   describeRatings,
   getWorstComfort,
   getWorstWindAgainstTide,
+  WIND_AGAINST_TIDE_LABELS,
   type ComfortRating,
   type MarkDay,
   type WindAgainstTide,
@@ -19,10 +21,7 @@ const SEGMENT_CLASSES: Record<ComfortRating, string> = {
   rough: 'h-2.5 bg-rough',
 };
 
-const OUTLINE_CLASSES: Record<WindAgainstTide, string> = {
-  lumpy: 'border-dashed border-lumpy',
-  steep: 'border-steep',
-};
+const WORD_CLASSES: Record<WindAgainstTide, string> = { lumpy: 'text-lumpy', steep: 'text-steep' };
 
 function listQuarters({ hours }: MarkDay) {
   return QUARTER_NAMES.map((name, index) => {
@@ -45,21 +44,34 @@ export function describeDayComfort(day: MarkDay): string {
     .join(' ');
 }
 
-/** The worst rating in each quarter of the day, boxed where it holds wind against tide. */
-export function ComfortStrip({ day }: { day: MarkDay }) {
+export interface ComfortStripProps {
+  day: MarkDay;
+  isOnPrimary: boolean;
+}
+
+/** The worst rating in each quarter of the day, over the day's worst wind against tide. */
+export function ComfortStrip({ day, isOnPrimary }: ComfortStripProps) {
+  const windAgainstTide = getWorstWindAgainstTide(day.hours);
   return (
-    <View className='flex-row items-center'>
-      {listQuarters(day).map(({ name, rating, windAgainstTide }) => (
-        <View
-          key={name}
+    <>
+      <View className='h-3 flex-row items-center gap-0.5'>
+        {listQuarters(day).map(({ name, rating }) => (
+          <View
+            key={name}
+            className={mergeClasses('w-2 rounded-sm', rating && SEGMENT_CLASSES[rating])}
+          />
+        ))}
+      </View>
+      {windAgainstTide && (
+        <Text
           className={mergeClasses(
-            'h-3.5 w-[0.6875rem] justify-center rounded border border-transparent',
-            windAgainstTide && OUTLINE_CLASSES[windAgainstTide],
+            'font-semibold text-[0.625rem] leading-3',
+            isOnPrimary ? 'text-primary-foreground' : WORD_CLASSES[windAgainstTide],
           )}
         >
-          {rating && <View className={mergeClasses('rounded-sm', SEGMENT_CLASSES[rating])} />}
-        </View>
-      ))}
-    </View>
+          {WIND_AGAINST_TIDE_LABELS[windAgainstTide]}
+        </Text>
+      )}
+    </>
   );
 }

@@ -31,16 +31,16 @@ export const DayChip = memo(function DayChip({
     <Pressable
       role={markDay ? 'radio' : 'button'}
       aria-checked={markDay && isSelected}
-      aria-label={`${weekday} ${dayOfMonth}${markDay ? '' : ', locked'}`}
+      aria-label={markDay ? undefined : `${weekday} ${dayOfMonth}, locked`}
       accessibilityHint={markDay && describeDayComfort(markDay)}
       className={mergeClasses(
-        'w-[3.25rem] items-center rounded-xl border pb-1.5 pt-1 active:opacity-70',
+        'w-[3.25rem] items-center rounded-xl border py-1 active:opacity-70',
         isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
       )}
       onPress={() => onPress(day)}
     >
       <Text variant='caption' className={mergeClasses(textColor)}>
-        {weekday}{' '}
+        {weekday}
       </Text>
       <Text
         variant='figure'
@@ -48,9 +48,9 @@ export const DayChip = memo(function DayChip({
       >
         {dayOfMonth}
       </Text>
-      <View className='min-h-3 justify-center'>
+      <View className='items-center'>
         {markDay ? (
-          <ComfortStrip day={markDay} />
+          <ComfortStrip day={markDay} isOnPrimary={isSelected} />
         ) : (
           <Icon as={Lock} size={12} color='muted-foreground' />
         )}

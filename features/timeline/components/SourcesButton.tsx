@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Pressable } from 'react-native';
 import { Heading, Sheet, Text } from '~/components/ui';
 import { CreditList, listCredits, type Replies } from '~/features/forecast';
+import { Disclaimer } from '~/features/settings';
 import { useNow } from '~/hooks/useNow';
 import { formatAge } from '~/lib/format';
 
@@ -10,7 +11,10 @@ export function SourcesButton({ replies }: { replies: Partial<Replies> }) {
   const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
   const { forecast, tides, sunMoon } = replies;
-  const age = forecast ? `Updated ${formatAge(Date.parse(forecast.fetchedAt), now)} · ` : '';
+  const provenance = forecast && [
+    `Updated ${formatAge(Date.parse(forecast.fetchedAt), now)}`,
+    forecast.credits[0]?.text,
+  ];
   return (
     <>
       <Pressable
@@ -18,8 +22,9 @@ export function SourcesButton({ replies }: { replies: Partial<Replies> }) {
         className='min-h-11 justify-center active:opacity-60'
         onPress={() => setIsOpen(true)}
       >
+        {provenance && <Text variant='caption'>{provenance.filter(Boolean).join(' · ')}</Text>}
         <Text variant='caption'>
-          {age}Not a safety verdict ·{' '}
+          Not a safety verdict ·{' '}
           <Text variant='caption' className='text-primary underline'>
             Marine forecast and sources
           </Text>
@@ -27,6 +32,7 @@ export function SourcesButton({ replies }: { replies: Partial<Replies> }) {
       </Pressable>
       {isOpen && (
         <Sheet title='Before you go' onClose={() => setIsOpen(false)}>
+          <Disclaimer country={(tides ?? sunMoon ?? forecast)?.zone.country} />
           <Heading level={3}>Sources</Heading>
           <CreditList credits={listCredits(replies)} />
         </Sheet>

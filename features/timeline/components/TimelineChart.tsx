@@ -24,13 +24,15 @@ export interface TimelineChartProps {
   endContent?: ReactNode;
 }
 
-const TABLET_ZOOM = 1.2;
+/** A window this tall has room to draw the chart larger. */
+const TALL_WINDOW_HEIGHT = 1000;
+const TALL_WINDOW_ZOOM = 1.25;
 const MAX_ZOOM = 2;
 
 /** The whole chart follows the system's text size. */
 function useZoom(): number {
-  const { fontScale, scale: pixelRatio } = useWindowDimensions();
-  const zoom = clamp(fontScale, useIsTablet() ? TABLET_ZOOM : 1, MAX_ZOOM);
+  const { fontScale, height, scale: pixelRatio } = useWindowDimensions();
+  const zoom = clamp(fontScale, height >= TALL_WINDOW_HEIGHT ? TALL_WINDOW_ZOOM : 1, MAX_ZOOM);
   // Android snaps to whole pixels, so a fractional hour would drift off the line over 16 days.
   return Math.round(HOUR_WIDTH * zoom * pixelRatio) / pixelRatio / HOUR_WIDTH;
 }

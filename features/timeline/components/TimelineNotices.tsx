@@ -1,7 +1,6 @@
-import Info from 'lucide-react-native/icons/info';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { View } from 'react-native';
-import { Banner, Icon, showSaveError, Text } from '~/components/ui';
+import { Banner, showSaveError, Text } from '~/components/ui';
 import {
   OutageBanner,
   usesTides,
@@ -54,14 +53,11 @@ export function TimelineNotices({
           className='mx-3'
         />
       )}
-      {notes.map(note => (
-        <View key={note} className='flex-row items-center gap-1.5 px-4'>
-          <Icon as={Info} size={14} color='primary' />
-          <Text variant='caption' className='shrink font-semibold text-primary'>
-            {note}
-          </Text>
-        </View>
-      ))}
+      {notes.length > 0 && (
+        <Text variant='caption' className='-my-0.5 px-4 font-semibold text-primary'>
+          {notes.join(' · ')}
+        </Text>
+      )}
     </>
   );
 }

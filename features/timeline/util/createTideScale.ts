@@ -4,7 +4,7 @@ import { DAY_MS } from '~/lib/time';
 import type { SceneOptions } from '../model/scene';
 
 /** The share of the sky's height that stays clear above the highest water. */
-const TOP_SHARE = 0.44;
+const TOP_SHARE = 0.4;
 
 /** Room under the lowest water for a highlight's label. */
 const BOTTOM_MARGIN = 30;

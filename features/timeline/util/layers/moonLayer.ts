@@ -12,7 +12,7 @@ const HALO_RADIUS = 19;
 const ARC_STROKE: Stroke = { color: SEASCAPE_COLORS.moonArc, width: 1, dash: [2, 5] };
 
 /** The top of the arc, as a share of the sky's height: just under the cloud. */
-const APEX_SHARE = 0.23;
+const APEX_SHARE = 0.25;
 
 /** Near the poles the moon stays up for days. Its arc levels off after this long. */
 const MAX_CLIMB_MS = 9 * HOUR_MS;
