@@ -5,7 +5,7 @@ import { FONT_FAMILIES } from '~/lib/theme/fontFamilies';
 
 const CANVAS_FAMILIES = [FONT_FAMILIES.normal, FONT_FAMILIES.semibold];
 
-async function loadCanvasFonts(): Promise<{ provider: SkTypefaceFontProvider }> {
+export async function loadCanvasFonts(): Promise<{ provider: SkTypefaceFontProvider }> {
   const provider = Skia.TypefaceFontProvider.Make();
   await Promise.all(
     CANVAS_FAMILIES.map(async family => {

@@ -1,0 +1,79 @@
+import { QueryClient } from '@tanstack/react-query';
+import { DAY_MS, HOUR_MS, parseIsoDate } from '~/lib/time';
+import { PIER } from '~/test/marks';
+import { createMemoryStorage } from '~/test/memoryStorage';
+import { createTestReplies } from '~/test/replies';
+import { createSiteRequests } from '../../util/createSiteRequests';
+import { createReplyQuery } from '../createReplyQuery';
+import { createReplyCache } from '../replyCache';
+
+const TODAY = parseIsoDate('2027-01-08');
+const NOW = Date.parse('2027-01-08T10:00Z');
+const REPLIES = createTestReplies({ firstDay: TODAY, dayCount: 16 });
+
+/** A query for one day, `ageMs` after 16 days were cached. */
+async function createScenario(
+  endpoint,
+  ageMs,
+  fetchReply = async () => REPLIES[endpoint],
+  site = PIER,
+) {
+  const cache = createReplyCache(createMemoryStorage(), Infinity);
+  await cache.writeReply(
+    createSiteRequests(PIER, { dayCount: 16 }, TODAY)[endpoint],
+    REPLIES[endpoint],
+    NOW,
+  );
+  const backendMock = jest.fn(fetchReply);
+  const services = {
+    backend: { getForecast: backendMock, getTides: backendMock },
+    clock: { getNow: () => NOW + ageMs },
+  };
+  const query = createReplyQuery(
+    services,
+    cache,
+    createSiteRequests(site, { dayCount: 1 }, TODAY)[endpoint],
+  );
+  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  return {
+    backendMock,
+    runQuery: () => client.fetchQuery(query),
+    getPublishedReply: () => client.getQueryData(query.queryKey)?.reply,
+  };
+}
+
+test.each([
+  ['forecast', 3 * HOUR_MS - 1, 0],
+  ['forecast', 3 * HOUR_MS, 1],
+  ['tides', 15 * DAY_MS, 0],
+  ['tides', 16 * DAY_MS, 1],
+])('a %s reply cached %i ms ago causes %i requests', async (endpoint, ageMs, expectedCount) => {
+  const { backendMock, runQuery } = await createScenario(endpoint, ageMs);
+  await runQuery();
+  expect(backendMock).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('an expired forecast is published before the backend answers', async () => {
+  let replyDuringRequest;
+  const scenario = await createScenario('forecast', 4 * HOUR_MS, async () => {
+    replyDuringRequest = scenario.getPublishedReply();
+    return REPLIES.forecast;
+  });
+  await scenario.runQuery();
+  expect(replyDuringRequest).toEqual(REPLIES.forecast);
+});
+
+test('a failed refresh leaves the cached forecast published', async () => {
+  const scenario = await createScenario('forecast', 4 * HOUR_MS, () =>
+    Promise.reject(new Error('status 502')),
+  );
+  await expect(scenario.runQuery()).rejects.toThrow('status 502');
+  expect(scenario.getPublishedReply()).toEqual(REPLIES.forecast);
+});
+
+test('a request carries the position to three decimals, and no name or id', async () => {
+  const site = { ...PIER, lat: 50.613728, lon: -2.531094 };
+  const { backendMock, runQuery } = await createScenario('forecast', 0, undefined, site);
+  await runQuery();
+  expect(backendMock).toHaveBeenCalledWith({ lat: 50.614, lon: -2.531, days: 1 });
+});
