@@ -12,7 +12,7 @@ import type { Clock } from './http/endpoint';
 import { createOpenApiDocument } from './http/openApi';
 import { limitRate, type RateLimitOptions } from './http/rateLimit';
 import { logRequests } from './http/requestLog';
-import { sendReply } from './http/sendReply';
+import { createRouteHandler } from './http/routeHandler';
 import { createSunMoonEndpoint } from './sunMoon/sunMoonEndpoint';
 import { createTidesEndpoint } from './tides/tidesEndpoint';
 
@@ -34,7 +34,7 @@ export function createApp(services: AppServices): Hono {
     createSunMoonEndpoint(getNow),
     createGeocodeEndpoint(services.placeSource),
   ];
-  const openApiResult = { reply: createOpenApiDocument(endpoints), validForMs: 0 };
+  const openApiDocument = createOpenApiDocument(endpoints);
   const app = new Hono();
 
   app.use(cors({ allowMethods: ['GET', 'HEAD'], exposeHeaders: ['ETag', 'Retry-After'] }));
@@ -46,12 +46,8 @@ export function createApp(services: AppServices): Hono {
   app.use(limitRate(services.rateLimit));
   app.use(etag({ retainedHeaders: [...RETAINED_304_HEADERS, 'access-control-allow-origin'] }));
 
-  for (const endpoint of endpoints) {
-    app.get(endpoint.path, async context =>
-      sendReply(context, await endpoint.handleRequest(context.req.queries())),
-    );
-  }
-  app.get('/openapi.json', context => sendReply(context, openApiResult));
+  for (const endpoint of endpoints) app.get(endpoint.path, createRouteHandler(endpoint, getNow));
+  app.get('/openapi.json', context => context.json(openApiDocument));
 
   app.notFound(context =>
     sendError(context, new ApiError('not_found', 'no such endpoint; see /openapi.json')),

@@ -1,7 +1,7 @@
 import type { CurrentData } from '@neaps/tide-database';
 import { MINUTE_MS, type Interval } from '~/lib/time';
 import { findSegment, type Shifted } from '~/server/harmonics/subordinate';
-import { getReferenceRecord } from '~/server/station/stationCatalog';
+import { getStationRecord } from '~/server/station/stationCatalog';
 import { createReferenceFlow, type FlowModel, type FlowPoint } from './referenceFlow';
 import { restoreOrder } from './restoreOrder';
 
@@ -27,7 +27,7 @@ function shiftPoint(point: FlowPoint, offsets: FlowOffsets): Shifted<FlowPoint> 
 
 /** Offsets the reference station's slacks and peaks, and stretches its curve to fit them. */
 export function createSubordinateFlow(offsets: FlowOffsets, interval: Interval): FlowModel {
-  const reference = createReferenceFlow(getReferenceRecord(offsets.reference), interval);
+  const reference = createReferenceFlow(getStationRecord(offsets.reference), interval);
   const points = restoreOrder(reference.points.map(point => shiftPoint(point, offsets)));
 
   function getSpeedKn(time: number): number {

@@ -25,6 +25,7 @@ export function createForecastEndpoint(source: WeatherSource, getNow: Clock): En
     summary: `Hourly weather and waves from local midnight, for at most ${MAX_FORECAST_DAYS} days`,
     querySchema: forecastQuerySchema,
     replySchema: forecastReplySchema,
+    usesProvider: true,
     async handleQuery({ lat, lon, days }) {
       const weather = await source.getWeather({ lat: snapToCell(lat), lon: snapToCell(lon) });
       if (!weather) throw new ApiError('source_unavailable', 'no weather source answered');

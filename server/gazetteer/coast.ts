@@ -1,13 +1,14 @@
-import { mesh } from 'topojson-client';
+import { transform } from 'topojson-client';
+import type { Topology } from 'topojson-specification';
 import type { Position } from '~/lib/geo';
 import { interpolateLinear } from '~/lib/math';
+import { createBitSet, type BitSet } from '~/server/util/bitSet';
 import { readPackageJson } from '~/server/util/packageData';
-
-type Topology = Parameters<typeof mesh>[0];
 
 /** About 5.5 km of latitude. */
 const CELL_DEG = 0.05;
 const CELLS_PER_ROW = 360 / CELL_DEG;
+const ROW_COUNT = 180 / CELL_DEG;
 const NEIGHBOUR_OFFSETS = [-CELLS_PER_ROW, 0, CELLS_PER_ROW].flatMap(row => [
   row - 1,
   row,
@@ -18,23 +19,31 @@ function getCellId(lat: number, lon: number): number {
   return Math.floor((lat + 90) / CELL_DEG) * CELLS_PER_ROW + Math.floor((lon + 180) / CELL_DEG);
 }
 
-/** The grid cells that Natural Earth's 1:10 million coastline passes through. */
-function loadCoastCells(): Set<number> {
-  const coastline = mesh(readPackageJson('world-atlas/land-10m.json') as Topology);
-  const cellIds = new Set<number>();
-  for (const line of coastline.coordinates) {
-    line.forEach(([lon = 0, lat = 0], index) => {
-      const [nextLon = lon, nextLat = lat] = line[index + 1] ?? [];
-      const lengthDeg = Math.max(Math.abs(nextLon - lon), Math.abs(nextLat - lat));
-      const crossesAntimeridian = lengthDeg > 180;
-      if (crossesAntimeridian) return;
-      for (let fraction = 0; fraction < 1; fraction += CELL_DEG / lengthDeg) {
-        const pointLat = interpolateLinear(lat, nextLat, fraction);
-        cellIds.add(getCellId(pointLat, interpolateLinear(lon, nextLon, fraction)));
-      }
-    });
+function addSegmentCells(cells: BitSet, from: Position, to: Position): void {
+  const lengthDeg = Math.max(Math.abs(to.lon - from.lon), Math.abs(to.lat - from.lat));
+  const crossesAntimeridian = lengthDeg > 180;
+  if (crossesAntimeridian) return;
+  for (let fraction = 0; fraction < 1; fraction += CELL_DEG / lengthDeg) {
+    const lat = interpolateLinear(from.lat, to.lat, fraction);
+    const lon = interpolateLinear(from.lon, to.lon, fraction);
+    cells.add(getCellId(lat, lon));
   }
-  return cellIds;
+}
+
+/** The grid cells that Natural Earth's 1:10 million coastline passes through. */
+function loadCoastCells(): BitSet {
+  const land = readPackageJson('world-atlas/land-10m.json') as Topology;
+  const decodePoint = transform(land.transform ?? null);
+  const cells = createBitSet(ROW_COUNT * CELLS_PER_ROW);
+  for (const arc of land.arcs) {
+    let previous: Position | undefined;
+    for (const point of arc) {
+      const [lon = NaN, lat = NaN] = decodePoint(point, previous !== undefined);
+      if (previous) addSegmentCells(cells, previous, { lat, lon });
+      previous = { lat, lon };
+    }
+  }
+  return cells;
 }
 
 const coastCells = loadCoastCells();

@@ -38,6 +38,7 @@ export function createGeocodeEndpoint(extraSource?: PlaceSource): Endpoint {
     summary: 'Towns and tide stations by name, coastal ones first',
     querySchema: geocodeQuerySchema,
     replySchema: geocodeReplySchema,
+    usesProvider: extraSource !== undefined,
     async handleQuery({ q }) {
       const extra = await extraSource?.searchPlaces(q);
       const reply = {

@@ -1,67 +1,65 @@
 import { isWithinOneEdit } from '~/lib/text';
 
-export interface NameEntry<Item> {
-  /** A folded name, or its tail from a later word onward. */
+interface Keyed {
   key: string;
-  kind: 'name' | 'alias' | 'tail';
-  item: Item;
 }
 
-export interface NameIndex<Item> {
-  findByPrefix(prefix: string): NameEntry<Item>[];
-  /** Entries whose whole key is at most one edit from `text`. */
-  findSimilar(text: string): NameEntry<Item>[];
+export interface NameIndex<Entry> {
+  /** A prefix of one character matches only a key of one character. */
+  findByPrefix(prefix: string): Entry[];
+  /** Entries whose whole key is at most one edit from `text`. An entry can appear twice. */
+  findSimilar(text: string): Entry[];
 }
 
 /** In a shorter word, one edit matches too many unrelated names. */
 const MIN_SIMILAR_LENGTH = 4;
 
-const CODE_UNIT_COUNT = 0x10000;
-
-/** Bucket ids pack two small integers into one, which builds faster than string keys. */
-function getPrefixId(text: string): number {
-  return (text.charCodeAt(0) << 14) ^ (text.charCodeAt(1) || 0);
+/** A small-integer hash of a key's length and two of its characters. Collisions cost only time. */
+function getBucketId(length: number, pair: string): number {
+  return (length << 22) ^ (pair.charCodeAt(0) << 7) ^ (pair.charCodeAt(1) || 0);
 }
 
-function getEdgeId(length: number, codeUnit: number): number {
-  return length * CODE_UNIT_COUNT + codeUnit;
-}
-
-function groupEntries<Item>(
-  entries: readonly NameEntry<Item>[],
-  getBucketId: (key: string) => number,
-): Map<number, NameEntry<Item>[]> {
-  const buckets = new Map<number, NameEntry<Item>[]>();
+function groupEntries<Entry extends Keyed>(
+  entries: readonly Entry[],
+  getPair: (key: string) => string,
+): (length: number, pair: string) => Entry[] {
+  const buckets = new Map<number, Entry[]>();
   for (const entry of entries) {
-    const bucketId = getBucketId(entry.key);
+    const bucketId = getBucketId(entry.key.length, getPair(entry.key));
     const bucket = buckets.get(bucketId);
     if (bucket) bucket.push(entry);
     else buckets.set(bucketId, [entry]);
   }
-  return buckets;
+  return (length, pair) => buckets.get(getBucketId(length, pair)) ?? [];
 }
 
-/** Hash buckets that a query scans. Unlike a trie or a sorted list, they build in linear time. */
-export function createNameIndex<Item>(entries: readonly NameEntry<Item>[]): NameIndex<Item> {
-  const getFirst = (text: string) => text.charCodeAt(0);
-  const getLast = (text: string) => text.charCodeAt(text.length - 1);
-  const byPrefix = groupEntries(entries, getPrefixId);
-  const byFirst = groupEntries(entries, key => getEdgeId(key.length, getFirst(key)));
-  const byLast = groupEntries(entries, key => getEdgeId(key.length, getLast(key)));
+/** Hash buckets that a query scans. They build in linear time, which keeps start-up short. */
+export function createNameIndex<Entry extends Keyed>(entries: readonly Entry[]): NameIndex<Entry> {
+  const listByStart = groupEntries(entries, key => key.slice(0, 2));
+  const listByEnd = groupEntries(entries, key => key.slice(-2));
+  const maxKeyLength = entries.reduce((max, { key }) => Math.max(max, key.length), 0);
 
-  return {
-    findByPrefix: prefix =>
-      (byPrefix.get(getPrefixId(prefix)) ?? []).filter(({ key }) => key.startsWith(prefix)),
+  function findByPrefix(prefix: string): Entry[] {
+    const matches: Entry[] = [];
+    for (let length = prefix.length; length <= maxKeyLength; length += 1) {
+      for (const entry of listByStart(length, prefix.slice(0, 2))) {
+        if (entry.key.startsWith(prefix)) matches.push(entry);
+      }
+    }
+    return matches;
+  }
 
-    // One edit changes the length by at most one, and keeps the first or the last character.
-    findSimilar(text) {
-      if (text.length < MIN_SIMILAR_LENGTH) return [];
-      return [text.length - 1, text.length, text.length + 1]
-        .flatMap(length => [
-          byFirst.get(getEdgeId(length, getFirst(text))),
-          byLast.get(getEdgeId(length, getLast(text))),
-        ])
-        .flatMap((bucket = []) => bucket.filter(({ key }) => isWithinOneEdit(key, text)));
-    },
-  };
+  // One edit changes the length by at most one, and keeps the first two characters or the last two,
+  // unless it transposes the middle two of four.
+  function findSimilar(text: string): Entry[] {
+    if (text.length < MIN_SIMILAR_LENGTH) return [];
+    const buckets = [text.length - 1, text.length, text.length + 1].flatMap(length => [
+      listByStart(length, text.slice(0, 2)),
+      listByEnd(length, text.slice(-2)),
+    ]);
+    if (text.length === 4) buckets.push(listByStart(4, text.charAt(0) + text.charAt(2)));
+    return buckets.flatMap(bucket => bucket.filter(({ key }) => isWithinOneEdit(key, text)));
+  }
+
+  return { findByPrefix, findSimilar };
 }

@@ -1,75 +1,71 @@
-import { getDistanceKm } from '~/lib/geo';
-import { foldText } from '~/lib/text';
 import { isCoastal } from '~/server/gazetteer/coast';
-import { townIndex, towns, type Town } from '~/server/gazetteer/towns';
+import { getTown, getTownPosition } from '~/server/gazetteer/towns';
+import { readTownCell, TOWN_COUNT } from '~/server/gazetteer/townTable';
 import type { CatalogStation } from '~/server/station/stationCatalog';
 import { tideCatalog } from '~/server/station/tideStations';
-import { createNameIndex, type NameEntry } from './nameIndex';
+import { createNameIndex } from './nameIndex';
+import { toSearchKey } from './searchKey';
+import { toStationPlace, type GazetteerPlace } from './stationPlace';
 
-/** A town, or a tide station described like one. */
-export interface IndexedPlace extends Omit<Town, 'zoneName'> {
-  isStation?: boolean;
+/** One searchable name of a town or tide station. */
+export interface PlaceEntry {
+  key: string;
+  /** A `tail` is the name from a later word onward, so that "Isaac" finds Port Isaac. */
+  kind: 'name' | 'alias' | 'tail';
+  /** A row of the town table, or a station. */
+  source: number | CatalogStation;
+  population: number;
+  isOnCoast: boolean;
 }
 
 /** Other names are indexed only above these populations, which bounds start-up time and memory. */
 const MIN_ALIAS_POPULATION = { coastal: 5000, inland: 500_000 };
 
-/** Further than this, the nearest town says nothing about a station's region. */
-const MAX_REGION_DISTANCE_KM = 100;
+/** The gazetteer's threshold, which it waives for administrative seats of unknown size. */
+const MIN_TOWN_POPULATION = 500;
 
-function toIndexedPlace({ name, lat, lon, record }: CatalogStation): IndexedPlace {
-  const town = townIndex.getNearest({ lat, lon });
-  const countryCode = record.country_code;
-  // US state codes are the same in ISO 3166-2 and GeoNames.
-  const usStateCode = record.region_code?.match(/^US-(..)$/)?.[1];
-  const isInTownRegion =
-    town.countryCode === countryCode &&
-    town.stateCode === (usStateCode ?? town.stateCode) &&
-    getDistanceKm(town, { lat, lon }) <= MAX_REGION_DISTANCE_KM;
-  return {
-    name,
-    otherNames: '',
-    lat,
-    lon,
-    countryCode,
-    stateCode: isInTownRegion ? town.stateCode : (usStateCode ?? ''),
-    countyCode: isInTownRegion ? town.countyCode : '',
-    population: 0,
-    isStation: true,
-  };
-}
+/** Ranks a station just below the smallest town of the same name. */
+const STATION_POPULATION = 400;
 
-/** Folds text, and spells "Saint" and "Sainte" as their abbreviation so that either finds both. */
-export function toSearchKey(text: string): string {
-  return foldText(text).replace(/\b(?:sainte?|ste)\b(?= )/g, 'st');
-}
-
-function listAliases(place: IndexedPlace, isOnCoast: boolean): string[] {
-  const minPopulation = MIN_ALIAS_POPULATION[isOnCoast ? 'coastal' : 'inland'];
-  return place.population >= minPopulation ? place.otherNames.split(',') : [];
-}
-
-function listNameEntries(places: readonly IndexedPlace[]): NameEntry<IndexedPlace>[] {
-  const entries: NameEntry<IndexedPlace>[] = [];
-  for (const item of places) {
-    const key = toSearchKey(item.name);
-    const isOnCoast = isCoastalPlace(item);
-    entries.push({ key, kind: 'name', item });
-    for (const alias of new Set(listAliases(item, isOnCoast).map(toSearchKey))) {
-      if (alias !== key) entries.push({ key: alias, kind: 'alias', item });
-    }
-    if (!isOnCoast) continue;
-    for (const space of key.matchAll(/ /g)) {
-      entries.push({ key: key.slice(space.index + 1), kind: 'tail', item });
+function listEntries(name: PlaceEntry, aliases: readonly string[]): PlaceEntry[] {
+  const entries = [name];
+  for (const alias of aliases) {
+    const key = toSearchKey(alias);
+    if (!entries.some(entry => entry.key === key)) entries.push({ ...name, key, kind: 'alias' });
+  }
+  if (name.isOnCoast) {
+    for (const space of name.key.matchAll(/ /g)) {
+      entries.push({ ...name, key: name.key.slice(space.index + 1), kind: 'tail' });
     }
   }
   return entries;
 }
 
-export function isCoastalPlace(place: IndexedPlace): boolean {
-  return place.isStation ?? isCoastal(place);
+function listTownEntries(row: number): PlaceEntry[] {
+  const key = toSearchKey(readTownCell(row, 'name'));
+  const population = Math.max(MIN_TOWN_POPULATION, Number(readTownCell(row, 'population')));
+  const isOnCoast = isCoastal(getTownPosition(row));
+  const hasAliases = population >= MIN_ALIAS_POPULATION[isOnCoast ? 'coastal' : 'inland'];
+  const aliases = hasAliases ? readTownCell(row, 'otherNames').split(',') : [];
+  return listEntries({ key, kind: 'name', source: row, population, isOnCoast }, aliases);
 }
 
-export const placeIndex = createNameIndex(
-  listNameEntries([...towns, ...tideCatalog.stations.map(toIndexedPlace)]),
-);
+function listStationEntries(station: CatalogStation): PlaceEntry[] {
+  const key = toSearchKey(station.name);
+  return listEntries(
+    { key, kind: 'name', source: station, population: STATION_POPULATION, isOnCoast: true },
+    [],
+  );
+}
+
+function listAllEntries(): PlaceEntry[] {
+  const entries = tideCatalog.stations.flatMap(listStationEntries);
+  for (let row = 0; row < TOWN_COUNT; row += 1) entries.push(...listTownEntries(row));
+  return entries;
+}
+
+export const placeIndex = createNameIndex(listAllEntries());
+
+export function getEntryPlace({ source }: PlaceEntry): GazetteerPlace {
+  return typeof source === 'number' ? getTown(source) : toStationPlace(source);
+}

@@ -1,6 +1,7 @@
 import { getCountryName, getCountyName, getStateName } from '~/server/gazetteer/regions';
 import { isWithinOneEdit } from '~/lib/text';
-import { toSearchKey, type IndexedPlace } from './placeIndex';
+import { toSearchKey } from './searchKey';
+import type { GazetteerPlace } from './stationPlace';
 
 /** Everyday names that are neither a country's ISO code nor its display name. */
 const COUNTRY_ALIASES: Partial<Record<string, string[]>> = {
@@ -39,7 +40,10 @@ function matchesRegionName(regionName: string, qualifier: string): boolean {
  * How well a folded qualifier names the place's county, state or country: "wales" is an exact
  * match for Wales and a partial one for New South Wales.
  */
-export function matchRegion(place: IndexedPlace, qualifier: string): 'exact' | 'partial' | 'none' {
+export function matchRegion(
+  place: GazetteerPlace,
+  qualifier: string,
+): 'exact' | 'partial' | 'none' {
   const regionNames = [
     getCountyName(place),
     getStateName(place),

@@ -2,7 +2,8 @@ import type { Place } from '~/contract/geocode';
 import { getDistanceKm, type Position } from '~/lib/geo';
 import { getCountryName, getCountyName, getStateName } from '~/server/gazetteer/regions';
 import { takeDistinct } from '~/server/util/takeDistinct';
-import { toSearchKey, type IndexedPlace } from './placeIndex';
+import { toSearchKey } from './searchKey';
+import type { GazetteerPlace } from './stationPlace';
 import { MAX_PLACE_COUNT } from './placeSource';
 import { rankPlaces } from './rankPlaces';
 
@@ -19,7 +20,7 @@ export function isSamePlace(first: NamedPosition, second: NamedPosition): boolea
 }
 
 /** The state, preceded by the county where `results` has a namesake in the same state. */
-function describeRegion(place: IndexedPlace, results: readonly IndexedPlace[]): string {
+function describeRegion(place: GazetteerPlace, results: readonly GazetteerPlace[]): string {
   const stateName = getStateName(place);
   const hasNamesake = results.some(
     other => other !== place && other.name === place.name && getStateName(other) === stateName,
@@ -28,7 +29,7 @@ function describeRegion(place: IndexedPlace, results: readonly IndexedPlace[]): 
 }
 
 export function searchGazetteer(text: string): Place[] {
-  const results = takeDistinct<IndexedPlace>(rankPlaces(text), MAX_PLACE_COUNT, isSamePlace);
+  const results = takeDistinct<GazetteerPlace>(rankPlaces(text), MAX_PLACE_COUNT, isSamePlace);
   return results.map(place => ({
     name: place.name,
     region: describeRegion(place, results),

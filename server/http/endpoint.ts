@@ -17,6 +17,8 @@ interface EndpointDescription<QuerySchema, ReplySchema> {
   summary: string;
   querySchema: QuerySchema;
   replySchema: ReplySchema;
+  /** Such a reply is not cached in the process, so that it recovers as soon as the provider does. */
+  usesProvider?: boolean;
 }
 
 /** One GET route. The router and the OpenAPI document are both built from these. */

@@ -2,7 +2,7 @@ import { stationsById, type Station as StationRecord } from '@neaps/tide-databas
 import type { Station } from '~/contract/common';
 import { getDistanceKm, type Position } from '~/lib/geo';
 import { roundTo } from '~/lib/math';
-import { createSpatialIndex } from '~/server/util/spatialIndex';
+import { createNearestSearch } from '~/server/util/nearestSearch';
 import { takeDistinct } from '~/server/util/takeDistinct';
 
 export interface CatalogStation extends Position {
@@ -43,20 +43,25 @@ export function createStationCatalog(
     record,
   }));
   const idIndex = new Map(stations.map(station => [station.id, station]));
-  const spatialIndex = createSpatialIndex(stations);
+  const findNearestIndexes = createNearestSearch(
+    stations.map(station => station.lat),
+    stations.map(station => station.lon),
+  );
 
   return {
     stations,
     findById: id => idIndex.get(id),
     listNearby(position, maxDistanceKm) {
-      const candidates = spatialIndex.listNearest(position, NEARBY_CANDIDATE_COUNT, maxDistanceKm);
+      const candidates = findNearestIndexes(position, NEARBY_CANDIDATE_COUNT, maxDistanceKm)
+        .map(index => stations[index])
+        .filter(station => station !== undefined);
       return takeDistinct(candidates, NEARBY_COUNT, isTwin);
     },
   };
 }
 
-/** A subordinate's reference need not be in any catalog: it can be another depth bin, for example. */
-export function getReferenceRecord(id: string): StationRecord {
+/** Searches the whole database, since a subordinate's reference need not be in a catalog. */
+export function getStationRecord(id: string): StationRecord {
   const record = stationsById.get(id);
   if (!record) throw new RangeError(`reference station "${id}" is not in the database`);
   return record;

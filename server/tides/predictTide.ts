@@ -9,7 +9,7 @@ import {
 } from '~/server/harmonics/harmonicSeries';
 import { findSegment, type Shifted } from '~/server/harmonics/subordinate';
 import { findTurns, removeMinorTurns, type Turn } from '~/server/harmonics/turns';
-import { getReferenceRecord } from '~/server/station/stationCatalog';
+import { getStationRecord } from '~/server/station/stationCatalog';
 import { listTimes, roundToMinute } from '~/server/util/time';
 import { getChartDatum } from './chartDatum';
 
@@ -39,7 +39,7 @@ function shiftTurn(turn: Turn, { time, height }: TideOffsets): Shifted<Turn> {
 
 /** Offsets the reference station's turns, and stretches its curve to pass through them. */
 function createSubordinateModel(offsets: TideOffsets, interval: Interval): TideModel {
-  const reference = createReferenceModel(getReferenceRecord(offsets.reference), interval);
+  const reference = createReferenceModel(getStationRecord(offsets.reference), interval);
   const turns = removeMinorTurns(reference.turns.map(turn => shiftTurn(turn, offsets)));
 
   function getHeightM(time: number): number {

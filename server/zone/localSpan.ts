@@ -2,7 +2,7 @@ import type { Zone } from '~/contract/common';
 import type { SpanQuery } from '~/contract/query';
 import { DAY_MS, MINUTE_MS, parseIsoDate, type DayRange, type Interval } from '~/lib/time';
 import { createTimeZone, getDayStart, type TimeZone } from '~/lib/timeZone';
-import { townIndex } from '~/server/gazetteer/towns';
+import { getNearestTown } from '~/server/gazetteer/towns';
 import { padInterval } from '~/server/util/time';
 import { getOffsetMinutes, listZoneOffsets } from './zoneOffsets';
 
@@ -27,7 +27,7 @@ export function resolveLocalSpan(
   now: number,
   { paddingDays = 1 } = {},
 ): LocalSpan {
-  const { zoneName, countryCode } = townIndex.getNearest(query);
+  const { zoneName, countryCode } = getNearestTown(query);
   const requestedDay =
     query.from === undefined
       ? Math.floor((now + getOffsetMinutes(zoneName, now) * MINUTE_MS) / DAY_MS)

@@ -1,0 +1,25 @@
+/** Usage: npm run sweep -- [YEAR]. Checks a year's predictions at every station. */
+import { readYearArgument } from '~/scripts/server/yearArgument';
+import { flowCatalog } from '~/server/station/flowStations';
+import { tideCatalog } from '~/server/station/tideStations';
+import { checkFlowStation } from './checkFlowStation';
+import { checkTideStation } from './checkTideStation';
+
+const SWEEPS = [
+  { kind: 'tide', stations: tideCatalog.stations, checkStation: checkTideStation },
+  { kind: 'flow', stations: flowCatalog.stations, checkStation: checkFlowStation },
+];
+
+const year = readYearArgument();
+
+for (const { kind, stations, checkStation } of SWEEPS) {
+  let failureCount = 0;
+  for (const station of stations) {
+    const violations = checkStation(station, year);
+    if (violations.length === 0) continue;
+    failureCount += 1;
+    process.exitCode = 1;
+    console.log(`${station.id} violates: ${violations.join('; ')}`);
+  }
+  console.log(`${year}: ${failureCount} of ${stations.length} ${kind} stations failed.`);
+}
