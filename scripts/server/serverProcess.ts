@@ -44,8 +44,9 @@ export async function startServerProcess(
 ): Promise<ServerProcess> {
   const env = { PATH: process.env.PATH, NODE_ENV: 'production' as const, PORT: String(port) };
   const child = spawn(command, args, { env: { ...env, ...environment } });
-  const closed = once(child, 'close');
-  process.once('exit', () => child.kill());
+  const killChild = () => child.kill();
+  process.once('exit', killChild);
+  const closed = once(child, 'close').finally(() => process.off('exit', killChild));
   const chunks: Buffer[] = [];
   child.stdout.on('data', (chunk: Buffer) => chunks.push(chunk));
   child.stderr.on('data', (chunk: Buffer) => chunks.push(chunk));

@@ -1,27 +1,15 @@
 import type { Station as StationRecord } from '@neaps/tide-database';
 import type { Interval } from '~/lib/time';
-import { createHarmonicSeries, type Curve } from '~/server/harmonics/harmonicSeries';
-import { findTurns } from '~/server/harmonics/turns';
+import { createHarmonicSeries } from '~/server/harmonics/harmonicSeries';
+import { findTurns, removeMinorTurns } from '~/server/harmonics/turns';
 import { findBoundary } from '~/server/util/findBoundary';
 import { SECOND_MS } from '~/server/util/time';
-
-/** A peak of the stream, or the slack before it. */
-export interface FlowPoint {
-  time: number;
-  speedKn: number;
-  isSlack: boolean;
-  /** For a slack, the direction of the stream that follows. */
-  direction: 'flood' | 'ebb';
-}
-
-export interface FlowModel {
-  points: FlowPoint[];
-  getSpeedKn: Curve;
-}
+import type { FlowModel, FlowPoint } from './flowModel';
+import { restoreOrder } from './restoreOrder';
 
 export function createReferenceFlow(record: StationRecord, interval: Interval): FlowModel {
   const series = createHarmonicSeries(record, record.current?.mean_flow ?? 0);
-  const turns = findTurns(series, interval);
+  const turns = removeMinorTurns(findTurns(series, interval));
   const points: FlowPoint[] = [];
 
   turns.forEach((turn, index) => {
@@ -43,5 +31,5 @@ export function createReferenceFlow(record: StationRecord, interval: Interval): 
     }
   });
 
-  return { points, getSpeedKn: series.getValue };
+  return { points: restoreOrder(points), getSpeedKn: series.getValue };
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '~/lib/time';
-import type { FlowPoint } from './referenceFlow';
+import type { FlowPoint } from './flowModel';
 
 /** Keeps points distinct once their times are rounded to the minute. */
 const MIN_GAP_MS = MINUTE_MS;
@@ -32,8 +32,8 @@ function fitPeaks<Point extends FlowPoint>(peaks: Point[], start: number, end: n
 }
 
 /**
- * Slacks and peaks have separate time offsets, so those of a short stream can overtake one another.
  * Returns points in time order, with a peak between any two slacks and a slack at every reversal.
+ * A subordinate station's slacks and peaks have separate offsets, so they can overtake one another.
  */
 export function restoreOrder<Point extends FlowPoint>(points: readonly Point[]): Point[] {
   return groupStreams(points).flatMap(({ slack, peaks }, index, streams) => {

@@ -1,8 +1,10 @@
 import type { CurrentData } from '@neaps/tide-database';
+import { clamp } from '~/lib/math';
 import { MINUTE_MS, type Interval } from '~/lib/time';
 import { findSegment, type Shifted } from '~/server/harmonics/subordinate';
 import { getStationRecord } from '~/server/station/stationCatalog';
-import { createReferenceFlow, type FlowModel, type FlowPoint } from './referenceFlow';
+import type { FlowModel, FlowPoint } from './flowModel';
+import { createReferenceFlow } from './referenceFlow';
 import { restoreOrder } from './restoreOrder';
 
 type FlowOffsets = NonNullable<CurrentData['offsets']>;
@@ -31,11 +33,12 @@ export function createSubordinateFlow(offsets: FlowOffsets, interval: Interval):
   const points = restoreOrder(reference.points.map(point => shiftPoint(point, offsets)));
 
   function getSpeedKn(time: number): number {
-    const { previous, referenceTime } = findSegment(points, time);
+    const { previous, next, referenceTime } = findSegment(points, time);
     const speedKn =
       reference.getSpeedKn(referenceTime) * getSpeedRatio(offsets, previous.direction);
-    // Where the offsets leave no time for a stream, the water stands still and does not reverse.
-    return previous.direction === 'flood' ? Math.max(0, speedKn) : Math.min(0, speedKn);
+    // The reference curve can hold a stream or peak that restoreOrder dropped.
+    const boundsKn = [0, previous.speedKn, next.speedKn];
+    return clamp(speedKn, Math.min(...boundsKn), Math.max(...boundsKn));
   }
 
   return { points, getSpeedKn };

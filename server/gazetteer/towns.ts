@@ -36,7 +36,7 @@ export function getTown(row: number): Town {
   };
 }
 
-export function getNearestTown(position: Position): Town {
-  const [row = NaN] = findNearestRows(position, 1);
-  return getTown(row);
+export function listNearestTowns(position: Position, count: number): [Town, ...Town[]] {
+  const [nearestRow = NaN, ...otherRows] = findNearestRows(position, count);
+  return [getTown(nearestRow), ...otherRows.map(getTown)];
 }

@@ -7,12 +7,12 @@ interface Keyed {
 export interface NameIndex<Entry> {
   /** A prefix of one character matches only a key of one character. */
   findByPrefix(prefix: string): Entry[];
-  /** Entries whose whole key is at most one edit from `text`. An entry can appear twice. */
+  /** Entries whose key is `text` or, unless it is short, one edit from it. May hold duplicates. */
   findSimilar(text: string): Entry[];
 }
 
 /** In a shorter word, one edit matches too many unrelated names. */
-const MIN_SIMILAR_LENGTH = 4;
+export const MIN_SIMILAR_LENGTH = 4;
 
 /** A small-integer hash of a key's length and two of its characters. Collisions cost only time. */
 function getBucketId(length: number, pair: string): number {
@@ -52,7 +52,9 @@ export function createNameIndex<Entry extends Keyed>(entries: readonly Entry[]):
   // One edit changes the length by at most one, and keeps the first two characters or the last two,
   // unless it transposes the middle two of four.
   function findSimilar(text: string): Entry[] {
-    if (text.length < MIN_SIMILAR_LENGTH) return [];
+    if (text.length < MIN_SIMILAR_LENGTH) {
+      return listByStart(text.length, text.slice(0, 2)).filter(({ key }) => key === text);
+    }
     const buckets = [text.length - 1, text.length, text.length + 1].flatMap(length => [
       listByStart(length, text.slice(0, 2)),
       listByEnd(length, text.slice(-2)),

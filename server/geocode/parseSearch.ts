@@ -4,12 +4,14 @@ import { toSearchKey } from './searchKey';
 export interface ParsedSearch {
   name: string;
   qualifiers: string[];
+  /** Whether `name` can be just the start of a place's name. */
+  allowsPrefix: boolean;
 }
 
-/** As in "Newport New South Wales". */
-const MAX_QUALIFIER_WORD_COUNT = 3;
+/** As in "Newport New South Wales Australia". */
+const MAX_QUALIFIER_WORD_COUNT = 4;
 
-/** Every plausible split, since the last words can be either part of the name or a region. */
+/** Every plausible split, longest name first: the last words can be part of the name or a region. */
 export function parseSearch(text: string): ParsedSearch[] {
   const [head, ...qualifiers] = text
     .split(/[,，、]/)
@@ -17,9 +19,11 @@ export function parseSearch(text: string): ParsedSearch[] {
     .filter(Boolean);
   if (head === undefined) return [];
 
-  const searches = [{ name: head, qualifiers }];
-  // Some station names contain a comma.
-  if (qualifiers.length > 0) searches.push({ name: toSearchKey(text), qualifiers: [] });
+  // The whole text comes first even if it has a comma, since some station names do.
+  const searches: ParsedSearch[] = [
+    { name: toSearchKey(text), qualifiers: [], allowsPrefix: true },
+  ];
+  if (qualifiers.length > 0) searches.push({ name: head, qualifiers, allowsPrefix: true });
 
   const words = head.split(' ');
   const maxWordCount = Math.min(MAX_QUALIFIER_WORD_COUNT, words.length - 1);
@@ -27,6 +31,7 @@ export function parseSearch(text: string): ParsedSearch[] {
     searches.push({
       name: words.slice(0, -wordCount).join(' '),
       qualifiers: [words.slice(-wordCount).join(' '), ...qualifiers],
+      allowsPrefix: false,
     });
   }
   return searches;

@@ -27,6 +27,9 @@ const MIN_TOWN_POPULATION = 500;
 /** Ranks a station just below the smallest town of the same name. */
 const STATION_POPULATION = 400;
 
+/** GeoNames lists these among a town's other names, where "PEN" would outrank Penzance. */
+const AIRPORT_CODE = /^[A-Z]{3}$/;
+
 function listEntries(name: PlaceEntry, aliases: readonly string[]): PlaceEntry[] {
   const entries = [name];
   for (const alias of aliases) {
@@ -47,7 +50,10 @@ function listTownEntries(row: number): PlaceEntry[] {
   const isOnCoast = isCoastal(getTownPosition(row));
   const hasAliases = population >= MIN_ALIAS_POPULATION[isOnCoast ? 'coastal' : 'inland'];
   const aliases = hasAliases ? readTownCell(row, 'otherNames').split(',') : [];
-  return listEntries({ key, kind: 'name', source: row, population, isOnCoast }, aliases);
+  return listEntries(
+    { key, kind: 'name', source: row, population, isOnCoast },
+    aliases.filter(alias => !AIRPORT_CODE.test(alias)),
+  );
 }
 
 function listStationEntries(station: CatalogStation): PlaceEntry[] {

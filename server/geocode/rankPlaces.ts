@@ -1,6 +1,6 @@
+import { matchRegion } from './matchRegion';
 import { parseSearch, type ParsedSearch } from './parseSearch';
 import { getEntryPlace, placeIndex, type PlaceEntry } from './placeIndex';
-import { matchRegion } from './regionFilter';
 import type { GazetteerPlace } from './stationPlace';
 
 interface Match {
@@ -9,8 +9,8 @@ interface Match {
 }
 
 // A score is the sum of these and log10 of the population, so a point is a tenfold population.
-const MATCH_SCORES = { exact: 12, wholeWords: 8, prefix: 6, similar: 0 };
-const KIND_SCORES = { name: 0, alias: -2.5, tail: -4.5 };
+const MATCH_SCORES = { exact: 12, wholeWords: 7.5, prefix: 6, similar: 0 };
+const KIND_SCORES = { name: 0, alias: -3.5, tail: -4.5 };
 const REGION_SCORES = { exact: 0, partial: -5, none: -Infinity };
 const COAST_SCORE = 4.5;
 
@@ -38,8 +38,9 @@ function compareMatches(first: Match, second: Match): number {
   return second.score - first.score;
 }
 
-function findMatches({ name, qualifiers }: ParsedSearch): Match[] {
-  const entries = new Set([...placeIndex.findByPrefix(name), ...placeIndex.findSimilar(name)]);
+function findMatches({ name, qualifiers, allowsPrefix }: ParsedSearch): Match[] {
+  const prefixEntries = allowsPrefix ? placeIndex.findByPrefix(name) : [];
+  const entries = new Set([...prefixEntries, ...placeIndex.findSimilar(name)]);
   return [...entries]
     .map(entry => ({ entry, score: scoreName(entry, name) }))
     .sort(compareMatches)
@@ -48,8 +49,19 @@ function findMatches({ name, qualifiers }: ParsedSearch): Match[] {
     .filter(({ score }) => score > -Infinity);
 }
 
+/** Ignores trailing words that name no known region, so that "Penarth Pier" still finds Penarth. */
+function findUnqualifiedMatches(searches: readonly ParsedSearch[]): Match[] {
+  for (const { name } of searches) {
+    const matches = findMatches({ name, qualifiers: [], allowsPrefix: false });
+    if (matches.length > 0) return matches;
+  }
+  return [];
+}
+
 /** Best first. A place appears once for each of its names that matches. */
 export function* rankPlaces(text: string): Generator<GazetteerPlace> {
-  const matches = parseSearch(text).flatMap(findMatches).sort(compareMatches);
+  const searches = parseSearch(text);
+  const qualifiedMatches = searches.flatMap(findMatches).sort(compareMatches);
+  const matches = qualifiedMatches.length > 0 ? qualifiedMatches : findUnqualifiedMatches(searches);
   for (const { entry } of matches) yield getEntryPlace(entry);
 }

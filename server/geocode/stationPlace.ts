@@ -1,5 +1,5 @@
 import { getDistanceKm } from '~/lib/geo';
-import { getNearestTown, type Town } from '~/server/gazetteer/towns';
+import { listNearestTowns, type Town } from '~/server/gazetteer/towns';
 import type { CatalogStation } from '~/server/station/stationCatalog';
 
 /** A town, or a tide station described like one. */
@@ -10,7 +10,7 @@ const MAX_REGION_DISTANCE_KM = 100;
 
 /** Takes the region from the nearest town, since the station database has no GeoNames codes. */
 export function toStationPlace({ name, lat, lon, record }: CatalogStation): GazetteerPlace {
-  const town = getNearestTown({ lat, lon });
+  const [town] = listNearestTowns({ lat, lon }, 1);
   const countryCode = record.country_code;
   // US state codes are the same in ISO 3166-2 and GeoNames.
   const usStateCode = record.region_code?.match(/^US-(..)$/)?.[1];

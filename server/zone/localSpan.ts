@@ -2,8 +2,8 @@ import type { Zone } from '~/contract/common';
 import type { SpanQuery } from '~/contract/query';
 import { DAY_MS, MINUTE_MS, parseIsoDate, type DayRange, type Interval } from '~/lib/time';
 import { createTimeZone, getDayStart, type TimeZone } from '~/lib/timeZone';
-import { getNearestTown } from '~/server/gazetteer/towns';
 import { padInterval } from '~/server/util/time';
+import { findZone } from './findZone';
 import { getOffsetMinutes, listZoneOffsets } from './zoneOffsets';
 
 /** A query's dates, resolved in the time zone of its position. */
@@ -18,16 +18,13 @@ export interface LocalSpan {
   validForMs: number;
 }
 
-/**
- * The zone is the nearest town's, because zone polygons end at territorial waters and would leave
- * an offshore mark without summer time.
- */
+/** Pads by a day either side by default, for the app's rules that look across midnight. */
 export function resolveLocalSpan(
   query: SpanQuery,
   now: number,
   { paddingDays = 1 } = {},
 ): LocalSpan {
-  const { zoneName, countryCode } = getNearestTown(query);
+  const { zoneName, countryCode } = findZone(query);
   const requestedDay =
     query.from === undefined
       ? Math.floor((now + getOffsetMinutes(zoneName, now) * MINUTE_MS) / DAY_MS)
