@@ -31,7 +31,7 @@ export function createDevApp(logger: Logger): Hono {
     getNow,
     // A line per request would bury Expo's output.
     logger: logger.child({}, { level: 'warn' }),
-    rateLimit: { requestsPerMinute: Infinity, trustedProxies: [] },
+    rateLimit: { requestsPerMinute: Number.MAX_SAFE_INTEGER, trustedProxies: [] },
   });
 
   return new Hono().all('*', async context => {

@@ -49,20 +49,23 @@ function getPairRange(turns: readonly Turn[], index: number): number {
   return first.isMaximum ? first.value - second.value : second.value - first.value;
 }
 
-function isMinorPair(turns: readonly Turn[], index: number): boolean {
+function isMinorPair(turns: readonly Turn[], index: number, minGapMs: number): boolean {
   const gapMs = (turns[index + 1]?.time ?? Infinity) - (turns[index]?.time ?? -Infinity);
-  return gapMs < MIN_TURN_GAP_MS || getPairRange(turns, index) <= 0;
+  return gapMs < minGapMs || getPairRange(turns, index) <= 0;
 }
 
 /**
  * Where two turns are too close, or the maximum is not above the minimum, removes whichever of that
  * pair and the two overlapping pairs has the least range. Removing pairs preserves alternation.
  */
-export function removeMinorTurns<Item extends Turn>(turns: readonly Item[]): Item[] {
+export function removeMinorTurns<Item extends Turn>(
+  turns: readonly Item[],
+  minGapMs = MIN_TURN_GAP_MS,
+): Item[] {
   const kept = [...turns];
   let index = 0;
   while (index < kept.length - 1) {
-    if (isMinorPair(kept, index)) {
+    if (isMinorPair(kept, index, minGapMs)) {
       const weakestIndex = [index, index - 1, index + 1].reduce((weakest, candidate) =>
         getPairRange(kept, candidate) < getPairRange(kept, weakest) ? candidate : weakest,
       );

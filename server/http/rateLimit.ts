@@ -1,9 +1,8 @@
-import type { IncomingMessage } from 'node:http';
 import type { HttpBindings } from '@hono/node-server';
 import type { MiddlewareHandler } from 'hono';
-import { rateLimiter, type RateLimitInfo } from 'hono-rate-limiter';
 import ipaddr from 'ipaddr.js';
 import proxyaddr from 'proxy-addr';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { MINUTE_MS } from '~/lib/time';
 import { SECOND_MS } from '~/server/util/time';
 import { ApiError, sendError } from './apiError';
@@ -12,11 +11,6 @@ export interface RateLimitOptions {
   requestsPerMinute: number;
   /** Addresses, CIDR ranges or proxy-addr range names whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
-}
-
-interface RateLimitEnv {
-  Bindings: HttpBindings;
-  Variables: { rateLimit: RateLimitInfo };
 }
 
 /** One IPv6 subscriber holds a whole /64, which is the first four 16-bit parts. */
@@ -33,22 +27,21 @@ function toClientKey(address: string): string {
 export function limitRate({
   requestsPerMinute,
   trustedProxies,
-}: RateLimitOptions): MiddlewareHandler {
+}: RateLimitOptions): MiddlewareHandler<{ Bindings: HttpBindings }> {
   const isTrusted = proxyaddr.compile(trustedProxies);
-  const getClientKey = (request: IncomingMessage) => toClientKey(proxyaddr(request, isTrusted));
-
-  return rateLimiter<RateLimitEnv>({
-    windowMs: MINUTE_MS,
-    limit: requestsPerMinute,
-    // Per-client headers must not be stored with replies in a shared cache.
-    standardHeaders: false,
-    keyGenerator: context => getClientKey(context.env.incoming),
-    handler: context => {
-      const { resetTime } = context.get('rateLimit');
-      const waitMs = resetTime ? resetTime.getTime() - Date.now() : MINUTE_MS;
-      context.header('Retry-After', String(Math.max(1, Math.ceil(waitMs / SECOND_MS))));
-      const message = `the limit is ${requestsPerMinute} requests a minute`;
-      return sendError(context, new ApiError('rate_limited', message));
-    },
+  const limiter = new RateLimiterMemory({
+    points: requestsPerMinute,
+    duration: MINUTE_MS / SECOND_MS,
   });
+
+  return async (context, next) => {
+    const clientKey = toClientKey(proxyaddr(context.env.incoming, isTrusted));
+    // Counts as `consume` does, but resolves instead of rejecting once the limit is exceeded.
+    const { consumedPoints, msBeforeNext } = await limiter.penalty(clientKey);
+    if (consumedPoints <= requestsPerMinute) return next();
+
+    context.header('Retry-After', String(Math.ceil(msBeforeNext / SECOND_MS)));
+    const message = `the limit is ${requestsPerMinute} requests a minute`;
+    return sendError(context, new ApiError('rate_limited', message));
+  };
 }

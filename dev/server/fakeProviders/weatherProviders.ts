@@ -1,4 +1,9 @@
-import { respondWithJson, startFakeProvider, type FakeProvider } from './fakeProvider';
+import {
+  respondWithJson,
+  startFakeProvider,
+  type FakeProvider,
+  type Responder,
+} from './fakeProvider';
 import { buildForecastReply, buildMarineReply, buildMetNorwayReply } from './replies';
 
 /** Each provider has its own value, so that a reply shows which of them supplied it. */
@@ -10,6 +15,8 @@ export interface FakeWeatherProviders extends Record<
 > {
   /** The settings that point a backend at these providers. */
   environment: Record<string, string>;
+  /** Makes all three providers respond in the same way. */
+  setResponder(respond: Responder): void;
   close(): void;
 }
 
@@ -18,6 +25,7 @@ export async function startWeatherProviders(now: number): Promise<FakeWeatherPro
   const forecast = await startProvider(buildForecastReply(now, FAKE_WEATHER.primaryWindMs));
   const marine = await startProvider(buildMarineReply(now, FAKE_WEATHER.waveHeightM));
   const fallback = await startProvider(buildMetNorwayReply(now, FAKE_WEATHER.fallbackWindMs));
+  const providers = [forecast, marine, fallback];
   return {
     forecast,
     marine,
@@ -27,6 +35,9 @@ export async function startWeatherProviders(now: number): Promise<FakeWeatherPro
       MARINE_URL: marine.url,
       FALLBACK_FORECAST_URL: fallback.url,
     },
-    close: () => [forecast, marine, fallback].forEach(provider => provider.close()),
+    setResponder(respond) {
+      for (const provider of providers) provider.respond = respond;
+    },
+    close: () => providers.forEach(provider => provider.close()),
   };
 }

@@ -1,4 +1,4 @@
-/** Usage: npm run sweep -- [YEAR]. Checks a year's predictions at every station. */
+/** Usage: npm run sweep -- [YEAR] [ID_PREFIX]. Checks a year's predictions at every station. */
 import { readYearArgument } from '~/scripts/server/yearArgument';
 import { flowCatalog } from '~/server/station/flowStations';
 import { tideCatalog } from '~/server/station/tideStations';
@@ -6,13 +6,15 @@ import { checkFlowStation } from './checkFlowStation';
 import { checkTideStation } from './checkTideStation';
 
 const SWEEPS = [
-  { kind: 'tide', stations: tideCatalog.stations, checkStation: checkTideStation },
-  { kind: 'flow', stations: flowCatalog.stations, checkStation: checkFlowStation },
+  { kind: 'tide', catalog: tideCatalog, checkStation: checkTideStation },
+  { kind: 'flow', catalog: flowCatalog, checkStation: checkFlowStation },
 ];
 
 const year = readYearArgument();
+const idPrefix = process.argv[3] ?? '';
 
-for (const { kind, stations, checkStation } of SWEEPS) {
+for (const { kind, catalog, checkStation } of SWEEPS) {
+  const stations = catalog.stations.filter(({ id }) => id.startsWith(idPrefix));
   let failureCount = 0;
   for (const station of stations) {
     const violations = checkStation(station, year);

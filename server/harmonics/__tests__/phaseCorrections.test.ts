@@ -1,0 +1,24 @@
+import { correctPhases, getConvention, getPhaseCorrections } from '../phaseCorrections';
+
+function correctConstituent(stationId, name, isoDate = '2027-01-08') {
+  const corrections = getPhaseCorrections(getConvention(stationId), new Date(isoDate));
+  return correctPhases(stationId, [{ name, amplitude: 1, phase: 0 }], corrections)[0];
+}
+
+test.each([
+  ['noaa/8443970', 180],
+  ['kartverket/BGO', 180],
+  ['ticon/penarth-pen-gbr-cco', 180],
+  ['ticon/example-nld-rws', 0],
+  ['ticon/example-deu-wsv', 0],
+])('M3 at %s is turned by %d°', (stationId, expected) => {
+  expect(correctConstituent(stationId, 'M3').phase).toBe(expected);
+});
+
+test("TICON's 3N2 becomes an N2 whose drifting phase gives it a speed of 28.4350877° an hour", () => {
+  const n2Speed = 28.4397295;
+  const today = correctConstituent('ticon/example', '3N2', '2027-01-08');
+  const tomorrow = correctConstituent('ticon/example', '3N2', '2027-01-09');
+  expect(today.name).toBe('N2');
+  expect(n2Speed - (tomorrow.phase - today.phase) / 24).toBeCloseTo(28.4350877, 6);
+});
