@@ -18,7 +18,7 @@ const FOLDABLE_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, '
 // Latin, Greek and Cyrillic accents and Arabic vowel marks. Kana voicing marks change the word.
 const OPTIONAL_MARKS = /[\u0300-\u036f\u064b-\u0655]/g;
 const APOSTROPHES = /['‘’ʻʼ`]/g;
-const SEPARATORS = /[\s\-‐–—_.,/()]+/g;
+const SEPARATORS = /[\s\-‐–—_.,/()"“”„«»!?¿¡:;・\u200b]+/g;
 
 /** Reduces text to a search key that ignores case, accents, width and punctuation. */
 export function foldText(text: string): string {

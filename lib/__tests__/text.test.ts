@@ -7,6 +7,7 @@ test.each([
   ['ʻŌʻio', 'oio'],
   ['İstavrit', 'istavrit'],
   [' St. Mary’s-Bay ', 'st marys bay'],
+  ['¿“Lubina”?', 'lubina'],
   ['ブリ', 'ブリ'],
   ['ﾌﾞﾘ', 'ブリ'],
   ['참돔', '참돔'],
