@@ -1,5 +1,5 @@
 import KDBush from 'kdbush';
-import { MAX_OFFSHORE_KM } from '~/features/coverage/model/coast';
+import { KM_PER_LATITUDE_DEG, MAX_OFFSHORE_KM } from '~/features/coverage/model/coast';
 import { getDistanceKm, RADIANS_PER_DEGREE } from '~/lib/geo';
 import type { LabelledPoint } from './labelCoast';
 
@@ -11,7 +11,6 @@ const GRIDS = [
 ];
 
 const BORDER_TEST_CELL_DEG = 0.0625;
-const KM_PER_DEGREE = 111;
 
 /** Whether coast with a different label lies within `distanceKm` of `point`. */
 type BorderTest = (point: LabelledPoint, distanceKm: number) => boolean;
@@ -36,7 +35,7 @@ function createBorderTest(points: LabelledPoint[]): BorderTest {
   for (const sample of samples) index.add(sample.lon, sample.lat);
   index.finish();
   return (point, distanceKm) => {
-    const latSpan = distanceKm / KM_PER_DEGREE;
+    const latSpan = distanceKm / KM_PER_LATITUDE_DEG;
     const lonSpan = latSpan / Math.cos(point.lat * RADIANS_PER_DEGREE);
     return index
       .range(point.lon - lonSpan, point.lat - latSpan, point.lon + lonSpan, point.lat + latSpan)

@@ -5,21 +5,48 @@ import { readCoastFile } from '~/data/coverage';
 import { getDistanceKm, type Position } from '~/lib/geo';
 import { once } from '~/lib/once';
 import type { Area } from '../model/area';
-import { MAX_INLAND_KM, MAX_OFFSHORE_KM, type CoastFile } from '../model/coast';
+import {
+  getBandIndex,
+  KM_PER_LATITUDE_DEG,
+  MAX_INLAND_KM,
+  MAX_OFFSHORE_KM,
+  type CoastFile,
+  type CoastSection,
+} from '../model/coast';
 import { getArea } from './areas';
 
 /** Below KDBush's default of 64, since a nearest-point query measures every point of a leaf. */
 const POINTS_PER_LEAF = 16;
 
-const loadCoastIndex = once(() => {
-  const points = (readCoastFile() as CoastFile).sections.flatMap(section => {
+const MAX_OFFSHORE_LATITUDE_DEG = MAX_OFFSHORE_KM / KM_PER_LATITUDE_DEG;
+
+function buildBandTree(sections: CoastSection[]) {
+  const points = sections.flatMap(section => {
     const area = getArea(section.areaCode);
     return section.points.map(point => ({ lon: point[0], lat: point[1], area }));
   });
-  const index = new KDBush(points.length, POINTS_PER_LEAF);
-  for (const point of points) index.add(point.lon, point.lat);
-  return { points, index: index.finish() };
-});
+  const tree = new KDBush(points.length, POINTS_PER_LEAF);
+  for (const point of points) tree.add(point.lon, point.lat);
+  return { points, tree: tree.finish() };
+}
+
+const listBandLoaders = once(() =>
+  (readCoastFile() as CoastFile).bands.map(sections => once(() => buildBandTree(sections))),
+);
+
+function findNearestCoast(position: Position) {
+  const { lat, lon } = position;
+  const firstBand = Math.max(0, getBandIndex(lat - MAX_OFFSHORE_LATITUDE_DEG));
+  const lastBand = getBandIndex(lat + MAX_OFFSHORE_LATITUDE_DEG);
+  return listBandLoaders()
+    .slice(firstBand, lastBand + 1)
+    .flatMap(loadBand => {
+      const { points, tree } = loadBand();
+      return around(tree, lon, lat, 1, MAX_OFFSHORE_KM).flatMap(index => points[index] ?? []);
+    })
+    .map(point => ({ area: point.area, distanceKm: getDistanceKm(position, point) }))
+    .sort((first, second) => first.distanceKm - second.distanceKm)[0];
+}
 
 const loadLandQuery = once(() =>
   whichPolygon({
@@ -34,10 +61,8 @@ function isOnLand({ lat, lon }: Position): boolean {
 
 /** The area of the nearest coast; `null` on an uncovered coast, far inland or in mid-ocean. */
 export function findArea(position: Position): Area | null {
-  const { points, index } = loadCoastIndex();
-  const [nearestIndex] = around(index, position.lon, position.lat, 1, MAX_OFFSHORE_KM);
-  const nearest = nearestIndex === undefined ? undefined : points[nearestIndex];
+  const nearest = findNearestCoast(position);
   if (!nearest?.area) return null;
-  const isFarInland = getDistanceKm(position, nearest) > MAX_INLAND_KM && isOnLand(position);
+  const isFarInland = nearest.distanceKm > MAX_INLAND_KM && isOnLand(position);
   return isFarInland ? null : nearest.area;
 }

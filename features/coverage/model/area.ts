@@ -14,6 +14,8 @@ export const areaEntrySchema = z.strictObject({
   zone: z.string().min(1),
   /** The IANA zone that decides which month it is in the area. */
   timeZone: z.string().min(1),
+  /** The ISO 639 code of the language that anglers there name fish in, unless it is English. */
+  language: z.string().optional(),
   /** `[lat, lon]` points along the coast. */
   anchors: z.tuple([anchorSchema], anchorSchema),
 });

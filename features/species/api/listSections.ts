@@ -21,14 +21,19 @@ const SEASON_SECTIONS: { state: SeasonState; title: string }[] = [
   { state: 'outOfSeason', title: 'Out of season' },
 ];
 
-function createItem(species: Species, context: ListContext, matchedName?: string): SpeciesItem {
+function createItem(
+  species: Species,
+  context: ListContext,
+  matchedName = species.commonName,
+): SpeciesItem {
   const season = context.area && getSeason(species, context.area);
-  const isLocalName = matchedName !== species.commonName && matchedName !== species.scientificName;
+  const isAlreadyShown =
+    matchedName === species.commonName || matchedName === species.scientificName;
   return {
     species,
     state: season && getSeasonState(season, context.month),
     isStarred: context.starredIds.has(species.id),
-    matchedName: isLocalName ? matchedName : undefined,
+    otherName: isAlreadyShown ? season?.localName : matchedName,
   };
 }
 

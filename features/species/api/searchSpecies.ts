@@ -12,21 +12,34 @@ import { loadSearchIndex, type SearchEntry } from './searchIndex';
 
 export interface SpeciesMatch {
   species: Species;
+  /** The common name if a word of it matches, or else the name that matches best. */
   matchedName: string;
+  /** The best of `MATCH_RANKS` over all its names. */
   rank: number;
 }
 
 type RankMatch = (name: SearchKey, query: SearchKey) => number | null;
 
-function findBestMatch(entry: SearchEntry, query: SearchKey, rankMatch: RankMatch) {
-  let bestMatch: SpeciesMatch | null = null;
-  for (const { name, key } of entry.names) {
+/** Nearly every species has one in some name, so it is matched against common names only. */
+const SINGLE_LATIN_LETTER = /^[a-z]$/;
+
+function findBestMatch(
+  { species, names }: SearchEntry,
+  query: SearchKey,
+  rankMatch: RankMatch,
+): SpeciesMatch | null {
+  const candidateNames = SINGLE_LATIN_LETTER.test(query.text) ? names.slice(0, 1) : names;
+  let bestRank = Infinity;
+  let matchedName: string | null = null;
+  let matchesCommonName = false;
+  for (const { name, key } of candidateNames) {
     const rank = rankMatch(key, query);
-    if (rank !== null && (bestMatch === null || rank < bestMatch.rank)) {
-      bestMatch = { species: entry.species, matchedName: name, rank };
-    }
+    if (rank === null || rank >= bestRank) continue;
+    bestRank = rank;
+    if (!matchesCommonName) matchedName = name;
+    matchesCommonName ||= name === species.commonName && rank !== MATCH_RANKS.substring;
   }
-  return bestMatch;
+  return matchedName === null ? null : { species, matchedName, rank: bestRank };
 }
 
 function findLiteralMatches(query: SearchKey): SpeciesMatch[] {
@@ -44,6 +57,16 @@ function findTypoMatches(query: SearchKey, excludedSpecies: Set<Species>): Speci
     .flatMap(entry => findBestMatch(entry, query, rankMatch) ?? []);
 }
 
+function isCommonNameMatch({ species, matchedName }: SpeciesMatch): boolean {
+  return matchedName === species.commonName;
+}
+
+function compareMatches(first: SpeciesMatch, second: SpeciesMatch): number {
+  return (
+    first.rank - second.rank || Number(isCommonNameMatch(second)) - Number(isCommonNameMatch(first))
+  );
+}
+
 /**
  * The species with a name that matches `text`, best first. A typo is assumed only if `text` is not
  * itself a word of some name.
@@ -56,5 +79,5 @@ export function searchSpecies(text: string): SpeciesMatch[] {
   if (!matches.some(match => match.rank <= MATCH_RANKS.wholeWords)) {
     matches.push(...findTypoMatches(query, new Set(matches.map(match => match.species))));
   }
-  return matches.sort((first, second) => first.rank - second.rank);
+  return matches.sort(compareMatches);
 }

@@ -1,6 +1,7 @@
 import { readSeasonFiles } from '~/data/guide';
 import type { Area } from '~/features/coverage';
 import { once } from '~/lib/once';
+import type { Language } from '../model/language';
 import type { Season, ZoneSeasons } from '../model/season';
 import type { Species } from '../model/species';
 
@@ -17,7 +18,11 @@ export function getSeason(species: Species, area: Area): Season | null {
   const areaMonths = entry?.areas?.[area.code];
   if (!entry || areaMonths === null) return null;
   const prime = entry.prime ?? species.prime;
-  return { months: areaMonths ?? entry.months, prime: prime?.tide || prime?.light ? prime : null };
+  return {
+    months: areaMonths ?? entry.months,
+    prime: prime?.tide || prime?.light ? prime : null,
+    localName: area.language ? species.names[area.language as Language]?.[0] : entry.englishName,
+  };
 }
 
 /** Those of `areas` that list `species`, in the same order. */

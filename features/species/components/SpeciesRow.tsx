@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, PressableCard, Text } from '~/components/ui';
 import { mergeClasses } from '~/lib/mergeClasses';
 import type { SpeciesItem } from '../model/guideList';
-import { SEASON_LABELS } from '../model/labels';
+import { SHORT_SEASON_LABELS } from '../model/labels';
 import { capitalizeName } from '../util/names';
 import { SeasonBadge } from './SeasonBadge';
 import { SpeciesSilhouette } from './SpeciesSilhouette';
@@ -18,15 +18,15 @@ export const SpeciesRow = memo(function SpeciesRow({
   species,
   state,
   isStarred,
-  matchedName,
+  otherName,
   isSelected,
   onPress,
 }: SpeciesRowProps) {
   const labelParts = [
     species.commonName,
     species.scientificName,
-    matchedName && `also called ${matchedName}`,
-    state && SEASON_LABELS[state],
+    otherName && `also called ${otherName}`,
+    state && SHORT_SEASON_LABELS[state],
     isStarred && 'starred',
     isSelected && 'selected',
   ];
@@ -51,9 +51,9 @@ export const SpeciesRow = memo(function SpeciesRow({
           <Text variant='detail' className='font-italic'>
             {species.scientificName}
           </Text>
-          {matchedName !== undefined && (
+          {otherName !== undefined && (
             <Text variant='label' className='text-primary'>
-              Also called {capitalizeName(matchedName)}
+              Also called {capitalizeName(otherName)}
             </Text>
           )}
         </View>

@@ -20,8 +20,8 @@ export interface SpeciesItem {
   /** `null` if the area does not list the species. */
   state: SeasonState | null;
   isStarred: boolean;
-  /** The local name that a search matched. */
-  matchedName?: string;
+  /** The local name that a search matched, or else the area's own name for it. */
+  otherName?: string;
 }
 
 export interface SpeciesSection {

@@ -14,6 +14,8 @@ export const zoneSeasonsSchema = z.record(
     months: calendarSchema,
     /** Replaces `months` by area code; `null` removes the species from that area. */
     areas: z.record(z.string(), calendarSchema.nullable()).optional(),
+    /** The one of the profile's English names that the zone uses in place of the common name. */
+    englishName: z.string().optional(),
     /** Replaces the profile's; `{}` clears it. */
     prime: primeSchema.optional(),
   }),
@@ -25,6 +27,8 @@ export type ZoneSeasons = z.infer<typeof zoneSeasonsSchema>;
 export interface Season {
   months: string;
   prime: Prime | null;
+  /** What anglers in the area call it, if that is not its common name. */
+  localName?: string;
 }
 
 /** 1 is January. */

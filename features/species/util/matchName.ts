@@ -8,11 +8,15 @@ export const MATCH_RANKS = {
   substring: 3,
   reorderedWords: 4,
   wholeNameTypo: 5,
-  prefixTypo: 6,
+  wholeWordTypo: 6,
+  prefixTypo: 7,
 };
 
 /** One edit turns anything shorter into too many unrelated names. */
 const MIN_TYPO_QUERY_LENGTH = 4;
+
+/** What one edit can do to the length of a text. */
+const LENGTH_CHANGES = [0, -1, 1];
 
 const HIRAGANA = /[\u3041-\u3096]/g;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
@@ -21,6 +25,8 @@ export interface SearchKey {
   words: string[];
   /** The words run together, so that "seabass" equals "sea bass". */
   text: string;
+  /** The offsets in `text` at which a word starts or ends. */
+  boundaries: number[];
 }
 
 /** Japanese fish names are written in katakana, but a keyboard types hiragana first. */
@@ -30,31 +36,28 @@ function toKatakana(hiragana: string): string {
 
 export function createSearchKey(name: string): SearchKey {
   const words = foldText(name).replace(HIRAGANA, toKatakana).split(' ');
-  return { words, text: words.join('') };
-}
-
-/** The offsets in `name.text` at which a word starts or ends. */
-function listWordBoundaries(name: SearchKey): number[] {
   let offset = 0;
-  return [0].concat(name.words.map(word => (offset += word.length)));
+  const boundaries = [0].concat(words.map(word => (offset += word.length)));
+  return { words, text: words.join(''), boundaries };
 }
 
 export function rankLiteralMatch(name: SearchKey, query: SearchKey): number | null {
   if (!name.text.includes(query.text)) {
-    const hasAllWords =
-      query.words.length > 1 && query.words.every(word => hasWordPrefix(name, word));
-    return hasAllWords ? MATCH_RANKS.reorderedWords : null;
+    return query.words.length > 1 && hasWordPrefixes(name, query.words)
+      ? MATCH_RANKS.reorderedWords
+      : null;
   }
   if (name.text === query.text) return MATCH_RANKS.wholeName;
-  const boundaries = listWordBoundaries(name);
-  const start = boundaries.find(offset => name.text.startsWith(query.text, offset));
-  if (start === undefined) return MATCH_RANKS.substring;
-  const endsOnBoundary = boundaries.includes(start + query.text.length);
-  return endsOnBoundary ? MATCH_RANKS.wholeWords : MATCH_RANKS.wordPrefix;
+  for (const start of name.boundaries) {
+    if (!name.text.startsWith(query.text, start)) continue;
+    const endsOnBoundary = name.boundaries.includes(start + query.text.length);
+    return endsOnBoundary ? MATCH_RANKS.wholeWords : MATCH_RANKS.wordPrefix;
+  }
+  return name.words.some(word => word.includes(query.text)) ? MATCH_RANKS.substring : null;
 }
 
-function hasWordPrefix(name: SearchKey, prefix: string): boolean {
-  return name.text.includes(prefix) && name.words.some(word => word.startsWith(prefix));
+function hasWordPrefixes(name: SearchKey, prefixes: string[]): boolean {
+  return prefixes.every(prefix => name.words.some(word => word.startsWith(prefix)));
 }
 
 /**
@@ -69,11 +72,22 @@ export function listTypoFragments({ text }: SearchKey): string[] {
   return [head, tail, head.slice(0, -1) + tail.charAt(0) + head.slice(-1) + tail.slice(1)];
 }
 
+/** Within one edit, one of the first two characters is still among the first two. */
+function hasSimilarStart(text: string, start: number, query: string): boolean {
+  const first = text[start];
+  const second = text[start + 1];
+  return first === query[0] || first === query[1] || second === query[0] || second === query[1];
+}
+
 export function rankTypoMatch(name: SearchKey, { text }: SearchKey): number | null {
-  if (isWithinOneEdit(name.text, text)) return MATCH_RANKS.wholeNameTypo;
-  const lengths = [text.length, text.length - 1, text.length + 1];
-  const hasSimilarPrefix = listWordBoundaries(name).some(start =>
-    lengths.some(length => isWithinOneEdit(name.text.slice(start, start + length), text)),
+  const starts = name.boundaries.filter(start => hasSimilarStart(name.text, start, text));
+  const hasSimilarPrefix = starts.some(start =>
+    LENGTH_CHANGES.some(change =>
+      isWithinOneEdit(name.text.slice(start, start + text.length + change), text),
+    ),
   );
-  return hasSimilarPrefix ? MATCH_RANKS.prefixTypo : null;
+  if (!hasSimilarPrefix) return null;
+  if (isWithinOneEdit(name.text, text)) return MATCH_RANKS.wholeNameTypo;
+  const hasSimilarWord = name.words.some(word => isWithinOneEdit(word, text));
+  return hasSimilarWord ? MATCH_RANKS.wholeWordTypo : MATCH_RANKS.prefixTypo;
 }

@@ -4,10 +4,10 @@ import { HAZARDS, type Hazard } from '../../model/species';
 
 const HAZARD_NOTES: Record<Hazard, string> = {
   venom: 'Venomous. Unhook it with pliers, and get medical help if you are stung or bitten.',
-  toxic: 'Its flesh, organs or blood can be poisonous. Do not eat it.',
+  toxic: 'Its flesh, roe or organs can be poisonous, even when cooked.',
   ciguatera: 'Can carry ciguatera, which cooking does not destroy. Ask locally before eating it.',
   teeth: 'It can bite hard. Keep fingers clear of its mouth.',
-  spines: 'Sharp spines or gill covers. Handle it with care.',
+  spines: 'Mind its sharp spines or gill covers.',
 };
 
 /** The gravest hazard comes first. */
