@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import { GOLDEN_GATE } from '~/test/marks';
+import { expectNoAxeViolations } from './support/accessibility';
+import { getButton, openApp, openSection, type AppOptions } from './support/app';
+import { expect, test } from './support/test';
+
+async function openSettings(page: Page, options?: AppOptions): Promise<void> {
+  await openApp(page, options);
+  await openSection(page, 'Settings');
+}
+
+function getRadio(page: Page, name: string) {
+  return page.getByRole('radio', { name, exact: true });
+}
+
+test('comfort limits follow the level and units, which survive a restart', async ({ page }) => {
+  await openSettings(page);
+  await expect(page.getByText('Wind up to 12 kn and swell up to 0.8 m')).toBeVisible();
+
+  await getRadio(page, 'Hardy').click();
+  await getRadio(page, 'Imperial').click();
+  await expect(page.getByText('Wind over 25 kn or swell over 8.2 ft')).toBeVisible();
+
+  await getRadio(page, 'mph').click();
+  await expect(getRadio(page, 'mph')).toBeChecked();
+  await openSettings(page);
+  await expect(page.getByText('Wind over 28.8 mph or swell over 8.2 ft')).toBeVisible();
+});
+
+test('the theme follows the system until it is set', async ({ page }) => {
+  const title = page.getByRole('heading', { name: 'Settings' });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openSettings(page);
+  await expect(title).toHaveCSS('color', 'rgb(238, 243, 246)');
+  await getRadio(page, 'Light').click();
+  await expect(title).toHaveCSS('color', 'rgb(16, 27, 34)');
+});
+
+test('the disclaimer links to the marine forecast of the mark’s country', async ({ page }) => {
+  await openSettings(page, { tables: { marks: [GOLDEN_GATE] } });
+  await expect(page.getByText('not a safety verdict or a navigation aid')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'National Weather Service' })).toBeVisible();
+});
+
+test('sharing the app sends a message that names it', async ({ page }) => {
+  await openSettings(page);
+  const downloadEvent = page.waitForEvent('download');
+  await getButton(page, 'Share the app').click();
+  const download = await downloadEvent;
+  expect(await readFile(await download.path(), 'utf8')).toContain('Youngflood');
+});
+
+test('Settings, its sheets and Upgrade have no accessibility violations', async ({ page }) => {
+  await openSettings(page, { tables: { marks: [GOLDEN_GATE] } });
+  await expect(page.getByRole('navigation')).toBeHidden();
+  await expectNoAxeViolations(page);
+  for (const name of ['Data credits', 'Privacy', 'Terms of use']) {
+    await getButton(page, name).click();
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await expectNoAxeViolations(page);
+    await getButton(page, 'Close').click();
+  }
+  await getButton(page, 'Upgrade to Plus').click();
+  await expect(getButton(page, 'Start 7-day free trial')).toBeVisible();
+  await expectNoAxeViolations(page);
+});
