@@ -1,3 +1,4 @@
+import { transformSync } from 'esbuild';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -24,7 +25,8 @@ function exportBundles(): void {
     '--source-maps',
     // Hermes's compiler has no build for Linux on Arm.
     '--no-bytecode',
-    ...process.argv.slice(2),
+    // Metro's minifier takes nearly as long as Babel, so esbuild measures the minified size.
+    '--no-minify',
   ];
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...exportArguments], {
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -52,11 +54,11 @@ const { fileMetadata } = metadataSchema.parse(JSON.parse(readOutput('metadata.js
 
 for (const platform of PLATFORMS) {
   const { bundle, assets } = fileMetadata[platform];
-  const code = readOutput(bundle);
+  const code = Buffer.from(transformSync(readOutput(bundle), { minify: true }).code);
   const { sources } = sourceMapSchema.parse(JSON.parse(readOutput(`${bundle}.map`).toString()));
   const assetBytes = assets.reduce((sum, asset) => sum + readOutput(asset.path).length, 0);
   console.log(
-    `${platform}: ${formatSize(code.length)} of JavaScript (${formatSize(gzipSync(code).length)} gzipped) ` +
+    `${platform}: ${formatSize(code.length)} of minified JavaScript (${formatSize(gzipSync(code).length)} gzipped) ` +
       `from ${sources.length} modules, and ${formatSize(assetBytes)} of assets`,
   );
   for (const source of findUnshippableSources(sources)) {
