@@ -30,7 +30,9 @@ function expectReminders(page: Page, expected: RegExp[]): Promise<void> {
   return runInDevPanel(page, () => expect(reminders).toHaveText(expected));
 }
 
-test('free → trial → reminder → paid → lapsed, with nothing deleted, then restore', async ({ page }) => {
+test('free → trial → reminder → paid → lapsed, with nothing deleted, then restore', async ({
+  page,
+}) => {
   const trialNotice = page.getByText('Your Plus trial turns paid on Friday 15 January');
   await openApp(page, { tables: { marks: [PIER, GOLDEN_GATE, SYDNEY_HEADS] } });
 

@@ -14,6 +14,12 @@ function getRadio(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true });
 }
 
+async function readSharedText(page: Page, buttonName: string | RegExp): Promise<string> {
+  const downloadEvent = page.waitForEvent('download');
+  await getButton(page, buttonName).click();
+  return readFile(await (await downloadEvent).path(), 'utf8');
+}
+
 test('comfort limits follow the level and units, which survive a restart', async ({ page }) => {
   await openSettings(page);
   await expect(page.getByText('Wind up to 12 kn and swell up to 0.8 m')).toBeVisible();
@@ -45,10 +51,14 @@ test('the disclaimer links to the marine forecast of the mark’s country', asyn
 
 test('sharing the app sends a message that names it', async ({ page }) => {
   await openSettings(page);
-  const downloadEvent = page.waitForEvent('download');
-  await getButton(page, 'Share the app').click();
-  const download = await downloadEvent;
-  expect(await readFile(await download.path(), 'utf8')).toContain('Youngflood');
+  expect(await readSharedText(page, 'Share the app')).toContain('Youngflood');
+});
+
+test('Settings exports GPX and opens the coverage list', async ({ page }) => {
+  await openSettings(page, { tables: { marks: [GOLDEN_GATE] } });
+  expect(await readSharedText(page, /^Export GPX/)).toContain('<name>Golden Gate</name>');
+  await getButton(page, /^Coverage list/).click();
+  await expect(page.getByRole('heading', { name: 'Coverage' })).toBeVisible();
 });
 
 test('Settings, its sheets and Upgrade have no accessibility violations', async ({ page }) => {

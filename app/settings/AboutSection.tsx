@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Database from 'lucide-react-native/icons/database';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
+import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { Icon, ListRow, type ListRowProps } from '~/components/ui';
 import {
@@ -17,11 +18,17 @@ function DisclosureRow(props: ListRowProps) {
   return <ListRow trailing={<Icon as={ChevronRight} color='muted-foreground' />} {...props} />;
 }
 
-export function AboutSection() {
+export function AboutSection({ onOpenCoverage }: { onOpenCoverage: () => void }) {
   const [openSheet, setOpenSheet] = useState<'credits' | 'privacy' | 'terms' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   return (
     <SettingsSection title='About' isList>
+      <DisclosureRow
+        icon={Globe}
+        title='Coverage list'
+        description='Where the fish guide works'
+        onPress={onOpenCoverage}
+      />
       <DisclosureRow icon={Database} title='Data credits' onPress={() => setOpenSheet('credits')} />
       <DisclosureRow icon={EyeOff} title='Privacy' onPress={() => setOpenSheet('privacy')} />
       <DisclosureRow icon={FileText} title='Terms of use' onPress={() => setOpenSheet('terms')} />
