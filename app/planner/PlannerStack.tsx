@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PlannerRoutes } from '../navigation/routes';
 import { useStackOptions } from '../navigation/useStackOptions';
+import { CompareMarksScreen } from './CompareMarksScreen';
 import { PlannerScreen } from './PlannerScreen';
 
 const Stack = createNativeStackNavigator<PlannerRoutes>();
@@ -9,6 +10,7 @@ export function PlannerStack() {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name='PlannerHome' component={PlannerScreen} />
+      <Stack.Screen name='CompareMarks' component={CompareMarksScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,94 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import { Button, ListRow, SearchBox, Sheet, Text } from '~/components/ui';
+import { searchMarks, type Mark } from '~/features/mark';
+import { useFormatter } from '~/features/settings';
+import { getDistanceKm } from '~/lib/geo';
+import { formatCount } from '~/lib/text';
+import type { ComparedMarks } from '../hooks/useComparedMarks';
+import { MAX_COMPARED_MARKS } from '../model/comparison';
+import { setChosenMarkIds } from '../store/chosenMarksStore';
+
+function MarkChecklist({ origin, sortedMarks, chosenIds }: ComparedMarks) {
+  const { formatDistance } = useFormatter();
+  const [query, setQuery] = useState('');
+  // Earlier choices go first. The order is then fixed, so that no row moves as it is ticked.
+  const [listedMarks] = useState(() => [
+    ...sortedMarks.filter(mark => chosenIds.includes(mark.id)),
+    ...sortedMarks.filter(mark => !chosenIds.includes(mark.id)),
+  ]);
+  const matches = useMemo(() => searchMarks(listedMarks, query), [listedMarks, query]);
+  const isFull = chosenIds.length >= MAX_COMPARED_MARKS;
+
+  function renderMark({ item: mark }: { item: Mark }) {
+    const isChosen = chosenIds.includes(mark.id);
+    const isDisabled = isFull && !isChosen;
+    const toggledIds = isChosen ? chosenIds.filter(id => id !== mark.id) : [...chosenIds, mark.id];
+    return (
+      <ListRow
+        role='checkbox'
+        aria-checked={isChosen}
+        icon={isChosen ? SquareCheck : Square}
+        title={mark.name}
+        trailing={
+          mark.id !== origin.id && (
+            <Text variant='detail'>{formatDistance(getDistanceKm(origin, mark))}</Text>
+          )
+        }
+        disabled={isDisabled}
+        className={isDisabled ? 'opacity-50' : undefined}
+        onPress={() => setChosenMarkIds(toggledIds)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchBox label='Search marks' value={query} onChangeText={setQuery} />
+      {isFull && (
+        <Text variant='detail'>{`You can compare ${MAX_COMPARED_MARKS} marks at once.`}</Text>
+      )}
+      <FlatList
+        data={matches}
+        keyboardShouldPersistTaps='handled'
+        ListEmptyComponent={<Text variant='detail'>No mark matches that search.</Text>}
+        renderItem={renderMark}
+      />
+    </>
+  );
+}
+
+export interface ComparedMarksSheetProps {
+  comparedMarks: ComparedMarks;
+  onClose: () => void;
+}
+
+export function ComparedMarksSheet({ comparedMarks, onClose }: ComparedMarksSheetProps) {
+  const chosenCount = comparedMarks.chosenIds.length;
+
+  function compareNearest() {
+    setChosenMarkIds([]);
+    onClose();
+  }
+
+  const footer = (
+    <>
+      {chosenCount > 0 && (
+        <Button label={`Compare ${formatCount(chosenCount, 'mark')}`} onPress={onClose} />
+      )}
+      <Button
+        variant='plain'
+        size='compact'
+        label='Compare the nearest marks'
+        onPress={compareNearest}
+      />
+    </>
+  );
+  return (
+    <Sheet hasOwnScroll title='Choose marks' footer={footer} onClose={onClose}>
+      <MarkChecklist {...comparedMarks} />
+    </Sheet>
+  );
+}

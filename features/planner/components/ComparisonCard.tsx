@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { PressableCard, Skeleton, Text } from '~/components/ui';
+import { useFormatter } from '~/features/settings';
+import { formatCount } from '~/lib/text';
+import { getLocalNoon } from '~/lib/timeZone';
+import type { MarkComparison } from '../model/comparison';
+import { FILL_LABELS } from '../model/plannerDay';
+import { joinDetails } from '../util/joinDetails';
+import { toTimelineSession, type TimelineSession } from '../util/toTimelineSession';
+import { ComparisonStats } from './ComparisonStats';
+import { FillRing } from './FillRing';
+import { SiteNote } from './SiteNote';
+import { WorstComfortBadge } from './WorstComfortBadge';
+
+const RING_SIZE = 28;
+
+function describeFill({ plannerDay, isLoading }: MarkComparison): string {
+  if (!plannerDay || plannerDay.fill === 'unknown')
+    return isLoading ? 'Loading…' : FILL_LABELS.unknown;
+  const { fill, matchingHours, hours } = plannerDay;
+  return `${FILL_LABELS[fill]}, ${matchingHours.length} of ${formatCount(hours.length, 'hour')}`;
+}
+
+export interface ComparisonCardProps {
+  comparison: MarkComparison;
+  onOpenSession: (markId: string, session: TimelineSession) => void;
+}
+
+export function ComparisonCard({ comparison, onOpenSession }: ComparisonCardProps) {
+  const { mark, distanceKm, hours, isLoading, plannerDay, replies, zone } = comparison;
+  const { formatDistance } = useFormatter();
+  const hasData = zone !== null && plannerDay !== null;
+
+  function openSession() {
+    if (hasData) onOpenSession(mark.id, toTimelineSession(plannerDay.day, zone, plannerDay));
+  }
+
+  return (
+    <PressableCard
+      disabled={!hasData}
+      accessibilityHint='Opens the timeline'
+      className='gap-2 py-3'
+      onPress={openSession}
+    >
+      <View className='flex-row flex-wrap items-center gap-x-3 gap-y-1'>
+        <FillRing
+          fill={plannerDay?.fill ?? 'unknown'}
+          fraction={plannerDay?.fraction ?? 0}
+          size={RING_SIZE}
+        />
+        <View className='shrink grow basis-24'>
+          <Text variant='strong'>{mark.name}</Text>
+          <Text variant='detail'>
+            {joinDetails([describeFill(comparison), distanceKm > 0 && formatDistance(distanceKm)])}
+          </Text>
+        </View>
+        <WorstComfortBadge hours={hours} />
+      </View>
+      {isLoading && <Skeleton className='h-24' />}
+      {!isLoading && hasData && (
+        <>
+          <ComparisonStats comparison={comparison} zone={zone} />
+          <SiteNote
+            site={mark}
+            tides={replies.tides}
+            zone={zone}
+            time={getLocalNoon(zone, plannerDay.day)}
+          />
+        </>
+      )}
+    </PressableCard>
+  );
+}

@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { Stat } from '~/components/ui';
+import { useFormatter } from '~/features/settings';
+import { MISSING_VALUE } from '~/lib/format';
+import type { TimeZone } from '~/lib/timeZone';
+import type { MarkComparison } from '../model/comparison';
+import { usePlannerPrefs } from '../store/prefsStore';
+import {
+  describeNearestTurns,
+  describeSizeOfHours,
+  describeTideDirections,
+} from '../util/describeTide';
+import { joinDetails } from '../util/joinDetails';
+import {
+  describeShoreWinds,
+  describeSwellDetail,
+  describeWindDetail,
+  findPeakWeather,
+} from '../util/summarizeWeather';
+import { toWish } from '../util/toWish';
+
+/** Equal columns, so that the figures of all the marks line up. They stack under large text. */
+const COLUMN_CLASSES = 'shrink grow basis-[4.5rem]';
+
+export interface ComparisonStatsProps {
+  comparison: MarkComparison;
+  zone: TimeZone;
+}
+
+export function ComparisonStats({
+  comparison: { mark, hours, plannerDay },
+  zone,
+}: ComparisonStatsProps) {
+  const formatter = useFormatter();
+  const context = { wish: toWish(usePlannerPrefs()), zone, formatter };
+  const tideDetails = [
+    describeNearestTurns(hours, context),
+    describeSizeOfHours(hours, plannerDay?.markDays ?? []),
+  ];
+  const windDetails = [describeWindDetail(hours, formatter), describeShoreWinds(hours, mark)];
+  return (
+    <View className='flex-row flex-wrap gap-2'>
+      <Stat
+        label='Tide'
+        value={describeTideDirections(hours) ?? MISSING_VALUE}
+        detail={joinDetails(tideDetails, '\n')}
+        className={COLUMN_CLASSES}
+      />
+      <Stat
+        label='Wind'
+        value={formatter.wind.format(findPeakWeather(hours, 'windMs')?.windMs)}
+        detail={joinDetails(windDetails, '\n')}
+        className={COLUMN_CLASSES}
+      />
+      <Stat
+        label='Swell'
+        value={formatter.height.format(findPeakWeather(hours, 'swellM')?.swellM)}
+        detail={describeSwellDetail(hours)}
+        className={COLUMN_CLASSES}
+      />
+    </View>
+  );
+}

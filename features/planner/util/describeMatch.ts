@@ -1,0 +1,20 @@
+import type { PlannerDay } from '../model/plannerDay';
+import { describeNearestTurns, describeSizeOfHours, type DescriptionContext } from './describeTide';
+import { joinDetails } from './joinDetails';
+import { mergeAdjacentHours } from './mergeAdjacentHours';
+
+/** "15:00–19:00 · HW 19:34 · Springs". */
+export function describeMatch(
+  { matchingHours, markDays }: PlannerDay,
+  context: DescriptionContext,
+): string {
+  const { zone, formatter } = context;
+  const times = mergeAdjacentHours(matchingHours).map(
+    ({ start, end }) => `${formatter.formatTime(start, zone)}–${formatter.formatTime(end, zone)}`,
+  );
+  return joinDetails([
+    times.join(', '),
+    describeNearestTurns(matchingHours, context),
+    describeSizeOfHours(matchingHours, markDays),
+  ]);
+}

@@ -1,0 +1,57 @@
+import {
+  describeTideSize,
+  TIDE_STATE_LABELS,
+  type MarkDay,
+  type MarkHour,
+  type TideTurn,
+  type Wish,
+} from '~/features/conditions';
+import type { Formatter } from '~/lib/format';
+import { containsTime, overlapsInterval } from '~/lib/time';
+import type { TimeZone } from '~/lib/timeZone';
+import { mergeAdjacentHours } from './mergeAdjacentHours';
+
+export interface DescriptionContext {
+  wish: Wish;
+  zone: TimeZone;
+  formatter: Formatter;
+}
+
+/** The turn nearest the middle of each unbroken run of hours, of the wish's type if it has one. */
+function listNearestTurns(hours: readonly MarkHour[], { tide }: Wish): TideTurn[] {
+  const turns = mergeAdjacentHours(hours).flatMap(({ start, end }) => {
+    const middle = (start + end) / 2;
+    const nearbyTurns = hours.find(hour => containsTime(hour, middle))?.tide?.nearbyTurns ?? [];
+    return nearbyTurns
+      .filter(turn => tide?.kind !== 'aroundTurn' || turn.type === tide.turnType)
+      .sort((a, b) => Math.abs(a.time - middle) - Math.abs(b.time - middle))
+      .slice(0, 1);
+  });
+  return [...new Set(turns)];
+}
+
+/** "HW 19:34"; `null` with no tide data. */
+export function describeNearestTurns(
+  hours: readonly MarkHour[],
+  { wish, zone, formatter }: DescriptionContext,
+): string | null {
+  const turns = listNearestTurns(hours, wish);
+  if (turns.length === 0) return null;
+  return turns.map(turn => `${turn.type} ${formatter.formatTime(turn.time, zone)}`).join(', ');
+}
+
+/** The size on the day of the first hour, which can be the day after an overnight window starts. */
+export function describeSizeOfHours(
+  [firstHour]: readonly MarkHour[],
+  markDays: readonly MarkDay[],
+): string | null {
+  const markDay = firstHour && markDays.find(candidate => overlapsInterval(candidate, firstHour));
+  return markDay ? describeTideSize(markDay) : null;
+}
+
+/** "Flood", "Flood, ebb" in the order that they first occur; `null` with no tide data. */
+export function describeTideDirections(hours: readonly MarkHour[]): string | null {
+  const [first, second] = new Set(hours.flatMap(hour => hour.tide?.direction ?? []));
+  if (!first) return null;
+  return second ? `${TIDE_STATE_LABELS[first]}, ${second}` : TIDE_STATE_LABELS[first];
+}
