@@ -2,7 +2,9 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '~/components/ui';
 import { useTheme } from '~/hooks/useTheme';
-import type { PlannerDay } from '../model/plannerDay';
+import { mergeClasses } from '~/lib/mergeClasses';
+import type { ColorRole } from '~/lib/theme/palette';
+import type { Fill, PlannerDay } from '../model/plannerDay';
 
 export const FILL_RING_SIZE = 38;
 
@@ -11,6 +13,7 @@ export const RING_LABEL_MAX_SCALE = 1.4;
 
 const STROKE_WIDTH = 3;
 const DOTTED_STROKE = [2, 3];
+const TRACK_COLORS: Partial<Record<Fill, ColorRole>> = { whole: 'primary', unknown: 'outline' };
 
 export interface FillRingProps extends Pick<PlannerDay, 'fill' | 'fraction'> {
   label?: string;
@@ -34,10 +37,10 @@ export function FillRing({ fill, fraction, label, size = FILL_RING_SIZE }: FillR
         <Circle
           {...circle}
           fill={fill === 'whole' ? palette.primary : 'none'}
-          stroke={fill === 'unknown' ? palette.outline : palette.border}
+          stroke={palette[TRACK_COLORS[fill] ?? 'border']}
           strokeDasharray={fill === 'unknown' ? DOTTED_STROKE : undefined}
         />
-        {fraction > 0 && (
+        {(fill === 'most' || fill === 'part') && (
           <Circle
             {...circle}
             fill='none'
@@ -50,7 +53,10 @@ export function FillRing({ fill, fraction, label, size = FILL_RING_SIZE }: FillR
       {label !== undefined && (
         <Text
           maxFontSizeMultiplier={RING_LABEL_MAX_SCALE}
-          className={`absolute font-bold text-[15px] ${fill === 'whole' ? 'text-primary-foreground' : ''}`}
+          className={mergeClasses(
+            'absolute font-bold text-[15px]',
+            fill === 'whole' && 'text-primary-foreground',
+          )}
         >
           {label}
         </Text>

@@ -13,7 +13,6 @@ export function WeekdaysField({ control }: { control: Control<WindowDraft> }) {
   const choices = listWeekdays(useFirstWeekday()).map(weekday => ({
     value: String(weekday),
     label: formatWeekday(weekday, 'abbreviated'),
-    accessibleName: formatWeekday(weekday, 'wide'),
   }));
   return (
     <FieldFrame label={LABEL} error={fieldState.error?.message}>

@@ -4,7 +4,7 @@ import { useFormatter } from '~/features/settings';
 import type { EpochDay } from '~/lib/time';
 import { WHOLE_DAY_WINDOW, type WindowDraft } from '../model/fishingWindow';
 import { useFishingWindows } from '../store/windowsTable';
-import { describeWindowTimes } from '../util/describeWindow';
+import { describeClockRange } from '../util/describeWindow';
 import { selectWindowsOnDay } from '../util/listWindowDays';
 
 /** One of the windows on `day`, or the whole day, and the props of the control that picks it. */
@@ -12,7 +12,7 @@ export function useComparedWindow(day: EpochDay): [WindowDraft, ChoiceGroupProps
   const formatter = useFormatter();
   const [pickedLabel, setPickedLabel] = useState<string | null>(null);
   const windows = selectWindowsOnDay([...useFishingWindows(), WHOLE_DAY_WINDOW], day);
-  const getLabel = (draft: WindowDraft) => describeWindowTimes(draft, formatter);
+  const getLabel = (draft: WindowDraft) => describeClockRange(draft, formatter);
   const fishingWindow =
     windows.find(draft => getLabel(draft) === pickedLabel) ?? windows[0] ?? WHOLE_DAY_WINDOW;
   // Windows with the same times share a label, and are one choice.

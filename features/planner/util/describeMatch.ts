@@ -1,5 +1,7 @@
+import { getMinuteOfDay } from '~/lib/timeZone';
 import type { PlannerDay } from '../model/plannerDay';
 import { describeNearestTurns, describeSizeOfHours, type DescriptionContext } from './describeTide';
+import { describeClockRange } from './describeWindow';
 import { joinDetails } from './joinDetails';
 import { mergeAdjacentHours } from './mergeAdjacentHours';
 
@@ -9,8 +11,11 @@ export function describeMatch(
   context: DescriptionContext,
 ): string {
   const { zone, formatter } = context;
-  const times = mergeAdjacentHours(matchingHours).map(
-    ({ start, end }) => `${formatter.formatTime(start, zone)}–${formatter.formatTime(end, zone)}`,
+  const times = mergeAdjacentHours(matchingHours).map(({ start, end }) =>
+    describeClockRange(
+      { start: getMinuteOfDay(zone, start), end: getMinuteOfDay(zone, end) },
+      formatter,
+    ),
   );
   return joinDetails([
     times.join(', '),

@@ -25,7 +25,9 @@ export function listCauses({ relaxations }: Plan): Criterion[] {
 export function describeCause(plan: Plan, prefs: PlannerPrefs): string {
   const causes = listCauses(plan).map(criterion => describeCriterion(criterion, prefs));
   const verb = causes.length === 1 ? 'rules out' : 'together rule out';
-  return `${joinWithAnd(causes)} ${verb} ${plan.matchCount === 0 ? 'every day' : 'most days'}`;
+  const extent = plan.matchCount === 0 ? 'every day' : 'most days';
+  const qualifier = plan.knownDayCount < plan.days.length ? ' with data' : '';
+  return `${joinWithAnd(causes)} ${verb} ${extent}${qualifier}`;
 }
 
 /** "any light", or "any tide and light". */

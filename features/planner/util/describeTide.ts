@@ -7,7 +7,7 @@ import {
   type Wish,
 } from '~/features/conditions';
 import type { Formatter } from '~/lib/format';
-import { containsTime, overlapsInterval } from '~/lib/time';
+import { overlapsInterval, type Interval } from '~/lib/time';
 import type { TimeZone } from '~/lib/timeZone';
 import { mergeAdjacentHours } from './mergeAdjacentHours';
 
@@ -17,15 +17,20 @@ export interface DescriptionContext {
   formatter: Formatter;
 }
 
-/** The turn nearest the middle of each unbroken run of hours, of the wish's type if it has one. */
+/** Zero for a turn inside the interval. */
+function getGapMs({ start, end }: Interval, { time }: TideTurn): number {
+  return Math.max(0, start - time, time - end);
+}
+
+/** The turns inside each unbroken run of hours, or else the nearest to it. */
 function listNearestTurns(hours: readonly MarkHour[], { tide }: Wish): TideTurn[] {
-  const turns = mergeAdjacentHours(hours).flatMap(({ start, end }) => {
-    const middle = (start + end) / 2;
-    const nearbyTurns = hours.find(hour => containsTime(hour, middle))?.tide?.nearbyTurns ?? [];
-    return nearbyTurns
-      .filter(turn => tide?.kind !== 'aroundTurn' || turn.type === tide.turnType)
-      .sort((a, b) => Math.abs(a.time - middle) - Math.abs(b.time - middle))
-      .slice(0, 1);
+  const nearbyTurns = [...new Set(hours.flatMap(hour => hour.tide?.nearbyTurns ?? []))];
+  const candidates = nearbyTurns.filter(
+    turn => tide?.kind !== 'aroundTurn' || turn.type === tide.turnType,
+  );
+  const turns = mergeAdjacentHours(hours).flatMap(run => {
+    const minGapMs = Math.min(...candidates.map(turn => getGapMs(run, turn)));
+    return candidates.filter(turn => getGapMs(run, turn) === minGapMs);
   });
   return [...new Set(turns)];
 }

@@ -15,7 +15,7 @@ const NAMED_WEEKDAY_SETS = [
   { name: 'Weekends', weekdays: SATURDAY_AND_SUNDAY },
 ];
 
-export function formatWeekday(weekday: number, width: 'narrow' | 'abbreviated' | 'wide'): string {
+export function formatWeekday(weekday: number, width: 'narrow' | 'abbreviated'): string {
   return enUS.localize.day(weekday as Day, { width });
 }
 
@@ -33,7 +33,10 @@ export function describeWeekdays(weekdays: readonly number[], firstWeekday: numb
 }
 
 /** "05:00–09:00", or "All day". */
-export function describeWindowTimes({ start, end }: WindowDraft, formatter: Formatter): string {
+export function describeClockRange(
+  { start, end }: Pick<WindowDraft, 'start' | 'end'>,
+  formatter: Formatter,
+): string {
   if (start === 0 && end === 0) return 'All day';
   return `${formatter.formatClock(start)}–${formatter.formatClock(end)}`;
 }
@@ -44,6 +47,6 @@ export function describeWindow(
   formatter: Formatter,
   firstWeekday: number,
 ): string {
-  const times = describeWindowTimes(draft, formatter).toLowerCase();
+  const times = describeClockRange(draft, formatter).toLowerCase();
   return `${describeWeekdays(draft.weekdays, firstWeekday)} ${times}`;
 }
