@@ -26,7 +26,8 @@ function summarizeResults<Name extends Endpoint>(results: UseQueryResult<CachedR
       reply: result.data?.reply,
       hasFailed,
       isLoading: result.isLoading && !hasFailed,
-      refetch: result.refetch,
+      // `refetch` ignores `enabled`, and a disabled request has no days to ask for.
+      refetch: result.isEnabled ? result.refetch : undefined,
     };
   });
 }
@@ -71,7 +72,7 @@ export function useSiteReplies(requests: readonly SiteRequests[]): SiteReplies[]
           failedEndpoints: ENDPOINT_NAMES.filter(name => results[name]?.hasFailed),
           isLoading: ENDPOINT_NAMES.some(name => results[name]?.isLoading),
           async retry() {
-            await Promise.all(ENDPOINT_NAMES.map(async name => results[name]?.refetch()));
+            await Promise.all(ENDPOINT_NAMES.map(async name => results[name]?.refetch?.()));
           },
         };
       }),
