@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PlannerRoutes } from '../navigation/routes';
 import { useStackOptions } from '../navigation/useStackOptions';
+import { TimelineScreen } from '../timeline/TimelineScreen';
 import { CompareMarksScreen } from './CompareMarksScreen';
 import { PlannerScreen } from './PlannerScreen';
 
@@ -11,6 +12,7 @@ export function PlannerStack() {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name='PlannerHome' component={PlannerScreen} />
       <Stack.Screen name='CompareMarks' component={CompareMarksScreen} />
+      <Stack.Screen name='Timeline' component={TimelineScreen} />
     </Stack.Navigator>
   );
 }

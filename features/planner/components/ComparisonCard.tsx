@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { PressableCard, Skeleton, Text } from '~/components/ui';
 import { useFormatter } from '~/features/settings';
 import { formatCount } from '~/lib/text';
-import { getLocalNoon } from '~/lib/timeZone';
 import type { MarkComparison } from '../model/comparison';
 import { FILL_LABELS } from '../model/plannerDay';
 import { joinDetails } from '../util/joinDetails';
@@ -60,12 +59,7 @@ export function ComparisonCard({ comparison, onOpenSession }: ComparisonCardProp
       {!isLoading && hasData && (
         <>
           <ComparisonStats comparison={comparison} zone={zone} />
-          <SiteNote
-            site={mark}
-            tides={replies.tides}
-            zone={zone}
-            time={getLocalNoon(zone, plannerDay.day)}
-          />
+          <SiteNote site={mark} tides={replies.tides} zone={zone} days={[plannerDay]} />
         </>
       )}
     </PressableCard>

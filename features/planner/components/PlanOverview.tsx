@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Card } from '~/components/ui';
 import type { Mark } from '~/features/mark';
 import type { EpochDay } from '~/lib/time';
-import { getLocalNoon } from '~/lib/timeZone';
 import { useMarkPlan } from '../hooks/useMarkPlan';
 import type { Criterion } from '../model/plannerPrefs';
 import { isMatch } from '../util/planDay';
@@ -48,12 +47,7 @@ export function PlanOverview({ mark, onOpenSession, onCompareMarks }: PlanOvervi
         <RelaxationCard plan={plan} onEditCriterion={setEditedCriterion} />
       )}
       <PlanCalendarCard plan={plan} onOpenDay={openDay} />
-      <SiteNote
-        site={mark}
-        tides={forecast.replies.tides}
-        zone={zone}
-        time={getLocalNoon(zone, span.firstDay)}
-      />
+      <SiteNote site={mark} tides={forecast.replies.tides} zone={zone} days={days} />
     </>
   ) : (
     <MissingDataState plan={plan} />

@@ -2,9 +2,9 @@ import { Text } from '~/components/ui';
 import type { TidesReply } from '~/contract';
 import { describeStation, describeTideStation, usesTides, type Site } from '~/features/forecast';
 import { useFormatter } from '~/features/settings';
-import { formatTimeZone, type Formatter } from '~/lib/format';
-import { MINUTE_MS } from '~/lib/time';
-import { getOffsetMs, type TimeZone } from '~/lib/timeZone';
+import { describeForeignTimeZone, type Formatter } from '~/lib/format';
+import { getLocalNoon, type TimeZone } from '~/lib/timeZone';
+import type { PlannerDay } from '../model/plannerDay';
 import { joinDetails } from '../util/joinDetails';
 
 function describeTideSource(site: Site, tides: TidesReply, formatter: Formatter): string {
@@ -13,24 +13,27 @@ function describeTideSource(site: Site, tides: TidesReply, formatter: Formatter)
     : `No tides: the nearest station is ${describeStation(tides.station, formatter)}`;
 }
 
+function findZoneNote(zone: TimeZone, days: readonly PlannerDay[]): string | null {
+  for (const { day } of days) {
+    const note = describeForeignTimeZone(zone, getLocalNoon(zone, day));
+    if (note) return note;
+  }
+  return null;
+}
+
 export interface SiteNoteProps {
   site: Site;
   tides: TidesReply | undefined;
   zone: TimeZone;
-  /** The instant at which the zone is compared with the phone's. */
-  time: number;
+  days: readonly PlannerDay[];
 }
 
-/** Names the tide station, and the mark's time zone where it differs from the phone's. */
-export function SiteNote({ site, tides, zone, time }: SiteNoteProps) {
+/** Names the tide station, and the time zone if it differs from the phone's on any of `days`. */
+export function SiteNote({ site, tides, zone, days }: SiteNoteProps) {
   const formatter = useFormatter();
-  const isPhoneZone = getOffsetMs(zone, time) === -new Date(time).getTimezoneOffset() * MINUTE_MS;
   return (
     <Text variant='caption'>
-      {joinDetails([
-        tides && describeTideSource(site, tides, formatter),
-        isPhoneZone ? null : `Times in ${formatTimeZone(zone, time)}`,
-      ])}
+      {joinDetails([tides && describeTideSource(site, tides, formatter), findZoneNote(zone, days)])}
     </Text>
   );
 }
