@@ -22,3 +22,4 @@ export { createDraftFromMark, createDraftFromPlace, type MarkDraft } from './mod
 export { markOrderTable } from './store/markOrderStore';
 export * from './store/marksTable';
 export { selectedMarkTable, selectMark } from './store/selectedMarkStore';
+export * from './util/searchMarks';
