@@ -5,6 +5,7 @@ import { useCallback } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { IconButton, Screen, ScreenHeader } from '~/components/ui';
 import type { Mark } from '~/features/mark';
+import { PrimeTimeChip } from '~/features/species';
 import {
   CompactReadout,
   findNearestHour,
@@ -95,7 +96,18 @@ export function MarkTimeline({ mark, session, onLeaveSession }: MarkTimelineProp
           store={store}
           highlights={highlights}
           isFullScreen={isFullScreen}
-          speciesChip={null}
+          speciesChip={
+            <PrimeTimeChip
+              position={mark}
+              day={seasonDay}
+              onOpenCoverage={() =>
+                navigation.navigate('Sections', {
+                  screen: 'Species',
+                  params: { screen: 'Coverage', initial: false },
+                })
+              }
+            />
+          }
           onNowPress={session ? onLeaveSession : moveToNow}
           onUnlockDays={unlockDays}
         />

@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
+import { meetsWish } from '~/features/conditions';
 import type { Mark } from '~/features/mark';
+import { usePrimeTime } from '~/features/species';
 import type { Highlight } from '~/features/timeline';
 import type { EpochDay } from '~/lib/time';
 
@@ -9,6 +11,7 @@ export function useHighlights(
   day: EpochDay | null,
   matchingHourStarts?: number[],
 ): Highlight[] {
+  const primeTime = usePrimeTime(mark, day);
   return useMemo(() => {
     const highlights: Highlight[] = [];
     if (matchingHourStarts) {
@@ -18,6 +21,13 @@ export function useHighlights(
         includesHour: hour => matchingHourStarts.includes(hour.start),
       });
     }
+    if (primeTime) {
+      highlights.push({
+        label: primeTime.label,
+        glyph: '★',
+        includesHour: hour => meetsWish(hour, primeTime.wish),
+      });
+    }
     return highlights;
-  }, [matchingHourStarts]);
+  }, [matchingHourStarts, primeTime]);
 }
