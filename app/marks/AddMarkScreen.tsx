@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { showToast } from '~/components/ui';
-import { addMarks, createDraftFromPlace, type UnsavedMark } from '~/features/mark';
+import { addMark, createDraftFromPlace, type UnsavedMark } from '~/features/mark';
 import { useServices } from '~/hooks/useServices';
 import type { MarksRoutes } from '../navigation/routes';
 import { MarkEditorScreen } from './MarkEditorScreen';
@@ -9,7 +9,7 @@ export function AddMarkScreen({ route }: NativeStackScreenProps<MarksRoutes, 'Ad
   const services = useServices();
 
   async function saveMark(mark: UnsavedMark) {
-    await addMarks(services, [mark]);
+    await addMark(services, mark);
     showToast({ message: 'Mark added' });
   }
 

@@ -37,25 +37,6 @@ export function Sidebar({ navigation, state, isPermanent }: SidebarProps) {
     }
   }
 
-  const menu = (
-    <View className='gap-1'>
-      <View className='mb-2 flex-row items-center gap-3 px-2'>
-        <Icon as={Waves} color='primary' size={28} />
-        <Text className='shrink font-bold text-2xl'>Youngflood</Text>
-      </View>
-      {!isPermanent && <SelectedMarkButton className='mb-3' />}
-      {SECTIONS.map(section => (
-        <SectionLink
-          key={section.name}
-          label={section.name}
-          icon={section.icon}
-          isCurrent={section.name === currentSection}
-          onPress={() => openSection(section)}
-        />
-      ))}
-    </View>
-  );
-
   return (
     <View
       role='navigation'
@@ -63,11 +44,26 @@ export function Sidebar({ navigation, state, isPermanent }: SidebarProps) {
       className='flex-1'
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
     >
-      {isPermanent ? (
-        <MarkRowList header={menu} onPress={openMark} />
-      ) : (
-        <ScrollView contentContainerClassName='p-4'>{menu}</ScrollView>
-      )}
+      <ScrollView
+        className={isPermanent ? 'max-h-[60%] grow-0' : undefined}
+        contentContainerClassName='gap-1 p-4'
+      >
+        <View className='mb-2 flex-row items-center gap-3 px-2'>
+          <Icon as={Waves} color='primary' size={28} />
+          <Text className='shrink font-bold text-2xl'>Youngflood</Text>
+        </View>
+        {!isPermanent && <SelectedMarkButton className='mb-3' />}
+        {SECTIONS.map(section => (
+          <SectionLink
+            key={section.name}
+            label={section.name}
+            icon={section.icon}
+            isCurrent={section.name === currentSection}
+            onPress={() => openSection(section)}
+          />
+        ))}
+      </ScrollView>
+      {isPermanent && <MarkRowList onPress={openMark} />}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { createMemoryStorage } from '~/test/memoryStorage';
 import { LONDON_ZONE } from '~/test/replies';
 import { serializeTables } from '~/test/serializeTables';
 import { marksTable } from '../../store/marksTable';
-import { addMarks } from '../addMarks';
+import { addImportedMarks, addMark } from '../addMarks';
 import { editMark } from '../editMark';
 import { removeMarks } from '../removeMarks';
 
@@ -18,6 +18,7 @@ const ANDROID_LIMITS = {
 };
 const SERVICES = { clock: { getNow: () => 0 }, device: { createId: randomUUID } };
 const MARKS = createMarkLibrary(10_000);
+const NEW_MARKS = MARKS.map(mark => ({ ...mark, lat: 0 }));
 const NAMES = MARKS.map(mark => mark.name);
 
 /** The storage of a Plus angler with `MARKS` and a full cache. */
@@ -79,7 +80,7 @@ describe('10,000 marks beside a full cache, within Android’s limits', () => {
     const maxTotalBytes = Buffer.byteLength(Object.values(fullValues).join(''));
     const storage = createMemoryStorage(fullValues, { ...ANDROID_LIMITS, maxTotalBytes });
     await startApp(storage);
-    await addMarks(SERVICES, MARKS.slice(0, 5000));
+    await addImportedMarks(SERVICES, NEW_MARKS.slice(0, 5000));
     expect((await startApp(storage)).rows).toHaveLength(15_000);
   });
 
@@ -98,7 +99,7 @@ describe('10,000 marks beside a full cache, within Android’s limits', () => {
       const storage = createFaultyStorage();
       storage.failCall(callIndex);
       await marksTable.load(storage);
-      await expect(addMarks(SERVICES, [MARKS[0]])).rejects.toThrow('status is "readFailed"');
+      await expect(addMark(SERVICES, NEW_MARKS[0])).rejects.toThrow('status is "readFailed"');
       expect(Object.fromEntries(storage.values)).toEqual(fullValues);
     }
   });
@@ -106,7 +107,7 @@ describe('10,000 marks beside a full cache, within Android’s limits', () => {
   it.each([
     [
       'an import',
-      () => addMarks(SERVICES, MARKS.slice(0, 700)),
+      () => addImportedMarks(SERVICES, NEW_MARKS.slice(0, 700)),
       [...NAMES, ...NAMES.slice(0, 700)],
     ],
     ['an edit', () => editMark(MARKS[0].id, { name: 'Steps' }), ['Steps', ...NAMES.slice(1)]],

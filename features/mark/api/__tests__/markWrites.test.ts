@@ -6,7 +6,7 @@ import { PIER } from '~/test/marks';
 import { createMemoryStorage } from '~/test/memoryStorage';
 import { serializeTables } from '~/test/serializeTables';
 import { marksTable } from '../../store/marksTable';
-import { addMarks } from '../addMarks';
+import { addImportedMarks, addMark } from '../addMarks';
 import { editMark } from '../editMark';
 import { removeMarks, undoRemoval } from '../removeMarks';
 
@@ -24,22 +24,28 @@ function readSavedMarks() {
   return marksTable.useStore.getState().rows;
 }
 
-describe('addMarks', () => {
+describe('adding marks', () => {
   it('gives a mark an id and the current time', async () => {
     await loadLibrary([]);
-    await addMarks(SERVICES, [REEF]);
+    await addMark(SERVICES, REEF);
     expect(readSavedMarks()).toEqual([{ ...REEF, id: expect.any(String), createdAt: NOW }]);
   });
 
   it('adds nothing from a batch that exceeds the free limit', async () => {
     const marks = await loadLibrary(createMarkLibrary(2));
-    await expect(addMarks(SERVICES, [REEF, REEF])).rejects.toThrow(TierLimitError);
+    await expect(addImportedMarks(SERVICES, [REEF, PIER])).rejects.toThrow(TierLimitError);
     expect(readSavedMarks()).toEqual(marks);
+  });
+
+  it('adds an import once when it is submitted twice', async () => {
+    await loadLibrary([]);
+    await Promise.all([addImportedMarks(SERVICES, [REEF]), addImportedMarks(SERVICES, [REEF])]);
+    expect(readSavedMarks()).toHaveLength(1);
   });
 
   it('gives the last free slot to only one of two concurrent calls', async () => {
     await loadLibrary(createMarkLibrary(2));
-    await Promise.allSettled([addMarks(SERVICES, [REEF]), addMarks(SERVICES, [REEF])]);
+    await Promise.allSettled([addMark(SERVICES, REEF), addMark(SERVICES, REEF)]);
     expect(readSavedMarks()).toHaveLength(3);
   });
 });
@@ -78,7 +84,7 @@ describe('undoRemoval', () => {
   it('rejects when a new mark has taken the freed slot', async () => {
     const marks = await loadLibrary(createMarkLibrary(3));
     const removal = await removeMarks([marks[0].id]);
-    await addMarks(SERVICES, [REEF]);
+    await addMark(SERVICES, REEF);
     await expect(undoRemoval(removal)).rejects.toThrow(TierLimitError);
   });
 

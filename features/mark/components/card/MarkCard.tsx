@@ -44,8 +44,8 @@ export const MarkCard = memo(function MarkCard({
         onLongPress={onLongPress && (() => onLongPress(mark))}
       >
         <View className='gap-0.5'>
-          <View className='flex-row flex-wrap items-center justify-between gap-x-2 pr-8'>
-            <Text className='shrink font-bold text-lg'>{mark.name}</Text>
+          <View className='flex-row flex-wrap items-start gap-x-2 pr-8'>
+            <Text className='grow basis-1/2 font-bold text-lg'>{mark.name}</Text>
             {summary.conditions && <CurrentComfort conditions={summary.conditions} />}
           </View>
           <View className='flex-row items-center gap-1.5'>

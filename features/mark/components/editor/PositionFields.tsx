@@ -51,7 +51,7 @@ export function PositionFields({ form }: { form: MarkDraftForm }) {
         control={control}
         name='coordinates'
         label='Coordinates'
-        placeholder='Type or paste a position or map link'
+        placeholder='A position or a map link'
         hint={
           position
             ? `${formatDecimalPosition(position)}\n${formatNauticalPosition(position)}`

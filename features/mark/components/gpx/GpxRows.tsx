@@ -1,7 +1,6 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { ListRow } from '~/components/ui';
-import { formatCount } from '~/lib/text';
 import { useGpxExport } from '../../hooks/useGpxExport';
 import { useSavedMarks } from '../../hooks/useSavedMarks';
 
@@ -11,20 +10,10 @@ export function GpxRows({ onImport }: { onImport: () => void }) {
   const hasMarks = marks.length > 0;
   return (
     <>
-      <ListRow
-        icon={FileDown}
-        title='Import GPX'
-        aria-label='Import GPX'
-        description='From a plotter, another app or a backup'
-        onPress={onImport}
-      />
+      <ListRow icon={FileDown} title='Import GPX' onPress={onImport} />
       <ListRow
         icon={FileUp}
         title='Export GPX'
-        aria-label='Export GPX'
-        description={
-          hasMarks ? `Back up your ${formatCount(marks.length, 'mark')}` : 'No marks to back up yet'
-        }
         disabled={!hasMarks}
         className={hasMarks ? undefined : 'opacity-50'}
         onPress={() => exportGpx(marks)}

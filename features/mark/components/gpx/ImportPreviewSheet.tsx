@@ -7,7 +7,7 @@ import { FieldFrame } from '~/components/form';
 import { Banner, Button, ChoiceGroup, Sheet } from '~/components/ui';
 import { useServices } from '~/hooks/useServices';
 import { formatCount } from '~/lib/text';
-import { addMarks } from '../../api/addMarks';
+import { addImportedMarks } from '../../api/addMarks';
 import { useWaypointChoice } from '../../hooks/useWaypointChoice';
 import type { ImportPlan, ImportReport } from '../../model/importPlan';
 import type { MarkKind, UnsavedMark } from '../../model/mark';
@@ -30,7 +30,7 @@ const SAVE_ERROR = 'Nothing was imported. Check that your phone has free space, 
 function describeLimit(remainingCount: number): string {
   return remainingCount === 0
     ? 'You’ve used your free marks. Plus has room for all of these.'
-    : `Choose up to ${formatCount(remainingCount, 'mark')} on Free. Plus has room for them all.`;
+    : `Free has room for ${formatCount(remainingCount, 'more mark')}. Choose below, or keep them all with Plus.`;
 }
 
 export function ImportPreviewSheet({
@@ -46,7 +46,7 @@ export function ImportPreviewSheet({
   const { waypoints, skipCounts } = plan;
   const { chosenWaypoints, mustChoose, remainingCount, getChoice } = useWaypointChoice(waypoints);
   const save = useMutation({
-    mutationFn: (marks: UnsavedMark[]) => addMarks(services, marks),
+    mutationFn: (marks: UnsavedMark[]) => addImportedMarks(services, marks),
     onSuccess: (_, { length: addedCount }) =>
       onImported({
         addedCount,

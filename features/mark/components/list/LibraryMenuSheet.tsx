@@ -36,12 +36,7 @@ export function LibraryMenuSheet({ onSelect, onImport, onClose }: LibraryMenuShe
         />
       </FieldFrame>
       <View className='-mx-3'>
-        <ListRow
-          icon={ListChecks}
-          title='Select marks'
-          description='Export or remove several at once'
-          onPress={() => closeAndRun(onSelect)}
-        />
+        <ListRow icon={ListChecks} title='Select marks' onPress={() => closeAndRun(onSelect)} />
         <GpxRows onImport={() => closeAndRun(onImport)} />
       </View>
     </Sheet>

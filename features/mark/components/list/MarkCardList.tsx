@@ -59,7 +59,7 @@ export function MarkCardList({ marks, isVisible, checkedIds, ...callbacks }: Mar
           {...viewabilityProps}
         />
       )}
-      <ForecastNotice notice={notice} className='mx-4 mt-2' />
+      <ForecastNotice notice={notice} />
     </View>
   );
 }

@@ -41,8 +41,8 @@ export const MarkRow = memo(function MarkRow({
       )}
       onPress={() => onPress(mark)}
     >
-      <View className='min-h-7 flex-row flex-wrap items-center justify-between gap-x-2'>
-        <Text variant='strong' numberOfLines={2} className='shrink'>
+      <View className='min-h-7 flex-row flex-wrap items-center gap-x-2'>
+        <Text variant='strong' numberOfLines={2} className='grow basis-1/2'>
           {mark.name}
         </Text>
         {conditions && <CurrentComfort conditions={conditions} />}

@@ -1,35 +1,25 @@
-import { useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
 import { useSelectedMark } from '../../hooks/useSavedMarks';
 import { useSortedMarks } from '../../hooks/useSortedMarks';
 import { useVisibleMarkIds } from '../../hooks/useVisibleMarkIds';
 import { ForecastNotice } from './ForecastNotice';
 import { MarkRow, type MarkRowProps } from './MarkRow';
 
-export interface MarkRowListProps extends Pick<MarkRowProps, 'onPress'> {
-  /** Scrolls with the rows, above a rule. */
-  header: ReactElement;
-}
-
 /** Every mark as a compact row, for the tablet's sidebar. */
-export function MarkRowList({ header, onPress }: MarkRowListProps) {
+export function MarkRowList({ onPress }: Pick<MarkRowProps, 'onPress'>) {
   const marks = useSortedMarks();
   const selectedId = useSelectedMark()?.id;
   const { visibleIds, viewabilityProps } = useVisibleMarkIds();
   const [notice, setNotice] = useState<string | null>(null);
-  const hasMarks = marks.length > 0;
+  if (marks.length === 0) return null;
   return (
     <>
       <FlatList
         data={marks}
         windowSize={5}
-        contentContainerClassName='p-4'
-        ListHeaderComponent={
-          <View>
-            {header}
-            {hasMarks && <View className='my-3 h-px bg-border' />}
-          </View>
-        }
+        className='mx-4 flex-1 border-t border-border'
+        contentContainerClassName='pt-4'
         renderItem={({ item: mark }) => (
           <MarkRow
             mark={mark}
@@ -41,7 +31,7 @@ export function MarkRowList({ header, onPress }: MarkRowListProps) {
         )}
         {...viewabilityProps}
       />
-      {hasMarks && <ForecastNotice notice={notice} className='m-4 mt-2' />}
+      <ForecastNotice notice={notice} className='pb-3' />
     </>
   );
 }

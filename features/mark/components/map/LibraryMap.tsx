@@ -35,7 +35,7 @@ export function LibraryMap(cardProps: LibraryMapProps) {
         // The gap below leaves the map provider's logo and legal link in view.
         <View className='absolute bottom-9 max-h-[80%] w-11/12 max-w-md self-center'>
           <ScrollView alwaysBounceVertical={false} contentContainerClassName='gap-2'>
-            <ForecastNotice notice={notice} />
+            <ForecastNotice notice={notice} className='rounded-xl bg-card py-2' />
             <MarkCard mark={shownMark} onNotice={setNotice} {...cardProps} />
           </ScrollView>
         </View>

@@ -1,15 +1,8 @@
-import { roundTo } from '~/lib/math';
 import type { ImportPlan } from '../../model/importPlan';
 import { MAX_NOTES_LENGTH, type Mark } from '../../model/mark';
 import type { GpxContents, Waypoint } from '../../model/waypoint';
+import { excludeSavedMarks } from '../excludeSavedMarks';
 import { truncateText } from '../markText';
-
-/** About 0.1 m. A mark that has been through a plotter comes back with fewer digits. */
-const POSITION_DECIMALS = 6;
-
-function getIdentityKey({ name, lat, lon }: Waypoint): string {
-  return `${roundTo(lat, POSITION_DECIMALS)} ${roundTo(lon, POSITION_DECIMALS)} ${name}`;
-}
 
 /** Repeats become one waypoint that holds the notes of each. */
 function mergeRepeats(waypoints: readonly Waypoint[]): Waypoint[] {
@@ -31,8 +24,7 @@ function mergeRepeats(waypoints: readonly Waypoint[]): Waypoint[] {
 
 /** Leaves out waypoints with a saved mark's name and position, and repeats within the file. */
 export function planImport(contents: GpxContents, savedMarks: readonly Mark[]): ImportPlan {
-  const savedKeys = new Set(savedMarks.map(getIdentityKey));
-  const unsaved = contents.waypoints.filter(waypoint => !savedKeys.has(getIdentityKey(waypoint)));
+  const unsaved = excludeSavedMarks(contents.waypoints, savedMarks);
   const distinct = mergeRepeats(unsaved);
   return {
     waypoints: distinct,
