@@ -3,6 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { IconButton, ScreenHeader } from '~/components/ui';
 import { LibraryMenuSheet, type LibraryMenuSheetProps } from '~/features/mark';
 import { useServices } from '~/hooks/useServices';
@@ -27,23 +28,25 @@ export function MarksHeader({
   if (!hasMarks) return <ScreenHeader title='Marks' leading={<MenuButton />} />;
   return (
     <ScreenHeader title='Marks' leading={<MenuButton />}>
-      <IconButton
-        icon={isSearching ? SearchX : Search}
-        label={isSearching ? 'Close search' : 'Search marks'}
-        onPress={onToggleSearch}
-      />
-      {hasMap && (
+      <View className='-mr-1 flex-row'>
         <IconButton
-          icon={MapIcon}
-          label='Map of marks'
-          onPress={() => navigation.navigate('MarksOnMap')}
+          icon={isSearching ? SearchX : Search}
+          label={isSearching ? 'Close search' : 'Search marks'}
+          onPress={onToggleSearch}
         />
-      )}
-      <IconButton
-        icon={EllipsisVertical}
-        label='Sort and more'
-        onPress={() => setIsMenuOpen(true)}
-      />
+        {hasMap && (
+          <IconButton
+            icon={MapIcon}
+            label='Map of marks'
+            onPress={() => navigation.navigate('MarksOnMap')}
+          />
+        )}
+        <IconButton
+          icon={EllipsisVertical}
+          label='Sort and more'
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </View>
       {isMenuOpen && <LibraryMenuSheet onClose={() => setIsMenuOpen(false)} {...menuActions} />}
     </ScreenHeader>
   );

@@ -1,8 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListX from 'lucide-react-native/icons/list-x';
 import X from 'lucide-react-native/icons/x';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { Button, IconButton, ScreenHeader } from '~/components/ui';
+import { IconButton, ScreenHeader } from '~/components/ui';
 import type { Mark, MarkSelection } from '~/features/mark';
 import { formatCount } from '~/lib/text';
 
@@ -32,11 +34,10 @@ export function SelectionHeader({ selection, listedMarks }: SelectionHeaderProps
       title={formatCount(checkedMarks.length, 'selected', 'selected')}
       leading={<IconButton icon={X} label='Cancel selection' onPress={endSelection} />}
     >
-      <Button
-        variant='plain'
-        size='compact'
+      <IconButton
+        icon={areAllChecked ? ListX : ListChecks}
+        color='primary'
         label={areAllChecked ? 'Select none' : 'Select all'}
-        className='max-w-[40%] px-2'
         onPress={() => checkMarks(areAllChecked ? [] : listedMarks)}
       />
     </ScreenHeader>

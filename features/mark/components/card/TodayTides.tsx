@@ -54,7 +54,7 @@ export function TodayTides({ summary }: { summary: MarkSummary }) {
       ) : (
         <View className='min-h-10 flex-row flex-wrap gap-y-1'>
           {day.turns.map(turn => (
-            <View key={turn.time} className='min-w-[24%] pr-1'>
+            <View key={turn.time} className='min-w-[24%] grow pr-1'>
               <Text variant='strong'>{formatter.formatTime(turn.time, conditions.zone)}</Text>
               <Text variant='caption'>
                 {turn.type} {formatter.height.format(turn.heightM)}
