@@ -4,7 +4,7 @@ import { SelectedMarkButton, useSelectedMark } from '~/features/mark';
 import { clearBrowsedArea } from '~/features/species';
 import { MenuButton } from '../navigation/HeaderButtons';
 
-const MARK_BUTTON_CLASSES = 'mr-2 max-w-[45%]';
+const MARK_BUTTON_CLASSES = 'mr-2 max-w-[40%]';
 
 /** Names the selected mark, or offers the way back to it while another area is browsed. */
 export function GuideHeader({ isAtMark }: { isAtMark: boolean }) {
@@ -17,7 +17,8 @@ export function GuideHeader({ isAtMark }: { isAtMark: boolean }) {
           variant='outline'
           size='compact'
           icon={Undo2}
-          label={`Back to ${mark.name}`}
+          label={mark.name}
+          aria-label={`Back to ${mark.name}`}
           numberOfLines={1}
           className={MARK_BUTTON_CLASSES}
           onPress={clearBrowsedArea}

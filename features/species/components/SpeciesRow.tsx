@@ -53,7 +53,7 @@ export const SpeciesRow = memo(function SpeciesRow({
           </Text>
           {otherName !== undefined && (
             <Text variant='label' className='text-primary'>
-              Also called {capitalizeName(otherName)}
+              {capitalizeName(otherName)}
             </Text>
           )}
         </View>

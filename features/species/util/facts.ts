@@ -1,4 +1,4 @@
-import { MISSING_VALUE, type Formatter, type QuantityFormat } from '~/lib/format';
+import { MISSING_VALUE, type Formatter } from '~/lib/format';
 import type { GuideLocation } from '../model/guideLocation';
 import { NO_PRIME_TIME_MESSAGE, SEASON_LABELS } from '../model/labels';
 import type { Prime } from '../model/prime';
@@ -6,22 +6,13 @@ import type { Season } from '../model/season';
 import type { Species } from '../model/species';
 import { getSeasonState } from './calendar';
 import { formatMonth, summarizeSeason } from './formatMonths';
+import { formatRoughRange } from './measures';
 import { describePrime } from './prime';
 
 export interface Fact {
   label: string;
   value: string;
   detail?: string;
-}
-
-/** "0.05", "0.4", "2.5", "35": a usual size is too rough for more digits. */
-function formatRoughNumber(value: number): string {
-  if (value >= 10) return String(Math.round(value));
-  return String(Number(value.toPrecision(value < 1 ? 1 : 2)));
-}
-
-function formatWeightRange(rangeKg: readonly number[], weight: QuantityFormat): string {
-  return `${rangeKg.map(kg => formatRoughNumber(weight.convert(kg))).join('–')} ${weight.symbol}`;
 }
 
 export function getSizeFact(
@@ -31,7 +22,7 @@ export function getSizeFact(
   return {
     label: 'Usual size',
     value: `${length.formatNumber(minCm)}–${length.format(maxCm)}`,
-    detail: usualKg && formatWeightRange(usualKg, weight),
+    detail: usualKg && formatRoughRange(usualKg.map(weight.convert), weight.symbol),
   };
 }
 

@@ -23,10 +23,11 @@ export function getShortName({ commonName }: Pick<Species, 'commonName'>): strin
   return capitalizeName(name.slice(name.lastIndexOf(' ') + 1));
 }
 
-/** The main name in each of a few languages, with the most widely spoken first. */
-export function listHeadlineNames({ names }: Pick<Species, 'names'>): string[] {
+/** `localName`, then the main name in a few languages, with the most widely spoken first. */
+export function listHeadlineNames({ names }: Pick<Species, 'names'>, localName?: string): string[] {
   const mainNames = [...HEADLINE_LANGUAGES, ...LANGUAGES].flatMap(
     language => names[language]?.[0] ?? [],
   );
+  if (localName) mainNames.unshift(localName);
   return [...new Set(mainNames.map(capitalizeName))].slice(0, MAX_HEADLINE_NAMES);
 }

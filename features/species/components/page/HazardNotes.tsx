@@ -19,7 +19,7 @@ export function HazardNotes({ hazards }: { hazards: readonly Hazard[] }) {
     <Banner
       icon={TriangleAlert}
       tone='warning'
-      message={notes.join('\n')}
+      message={notes.join(' ')}
       className='gap-3 rounded-2xl px-4 py-1'
     />
   );

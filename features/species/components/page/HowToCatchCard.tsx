@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { Badge, Card, Heading, Text } from '~/components/ui';
+import { useSetting } from '~/features/settings';
 import type { Species } from '../../model/species';
+import { annotateMeasures } from '../../util/measures';
 
 interface TagGroupProps {
   title: string;
@@ -29,13 +31,14 @@ function describeAccess({ shore, boat }: Species): string {
 }
 
 export function HowToCatchCard({ species }: { species: Species }) {
+  const units = useSetting('units');
   return (
     <Card className='gap-3'>
       <View className='flex-row flex-wrap items-baseline justify-between gap-x-3'>
         <Heading>How to catch it</Heading>
         <Text variant='detail'>{describeAccess(species)}</Text>
       </View>
-      <Text>{species.gear}</Text>
+      <Text>{annotateMeasures(species.gear, units)}</Text>
       <TagGroup title='Methods' tags={species.methods} />
       <TagGroup title='Baits' tags={species.baits} />
     </Card>

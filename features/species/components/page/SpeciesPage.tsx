@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScreenHeader, ScreenScroll, Text } from '~/components/ui';
+import { getSeason } from '../../api/seasons';
 import type { GuideLocation } from '../../model/guideLocation';
 import type { Species } from '../../model/species';
 import type { OpenUpgrade } from '../../model/upgrade';
@@ -21,6 +22,7 @@ export interface SpeciesPageProps {
 }
 
 export function SpeciesPage({ species, location, leading, onUpgrade }: SpeciesPageProps) {
+  const season = location.area && getSeason(species, location.area);
   const subtitle = (
     <Text variant='detail' className='font-italic'>
       {species.scientificName}
@@ -32,8 +34,8 @@ export function SpeciesPage({ species, location, leading, onUpgrade }: SpeciesPa
         <StarButton species={species} onUpgrade={onUpgrade} />
       </ScreenHeader>
       <ScreenScroll key={species.id} tabIndex={0} contentContainerClassName='gap-3'>
-        <SpeciesHero species={species} />
-        <FactsCard species={species} location={location} />
+        <SpeciesHero species={species} localName={season?.localName} />
+        <FactsCard species={species} season={season} location={location} />
         {species.hazards && <HazardNotes hazards={species.hazards} />}
         <WhereToCatchCard species={species} location={location} onUpgrade={onUpgrade} />
         <HowToCatchCard species={species} />
