@@ -39,7 +39,7 @@ export function readDevSubscription(): BillingStatus {
     trial: { ...paidStatus, trialEndsAt: periodEndsAt },
     plus: paidStatus,
     pending: PENDING_STATUS,
-    grace: { ...paidStatus, paymentIssue: 'failed' },
+    grace: { ...paidStatus, periodEndsAt: null, paymentIssue: 'failed' },
     'on-hold': ON_HOLD_STATUS,
     lapsed: FREE_STATUS,
     restorable: FREE_STATUS,

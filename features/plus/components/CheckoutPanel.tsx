@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { Banner, Button, Skeleton, Text } from '~/components/ui';
 import { LegalLinks } from '~/features/settings';
 import { useCheckout } from '../hooks/useCheckout';
@@ -8,6 +9,12 @@ import { useCheckout } from '../hooks/useCheckout';
 /** The store's price and terms, the ways to get Plus, and the outcome of the last attempt. */
 export function CheckoutPanel({ onStayFree }: { onStayFree: () => void }) {
   const { offer, isOfferLoading, notice, runningAction, startAction } = useCheckout();
+  const noticeMessage = notice?.message;
+
+  useEffect(() => {
+    if (noticeMessage) AccessibilityInfo.announceForAccessibility(noticeMessage);
+  }, [noticeMessage]);
+
   return (
     <View className='gap-2'>
       {notice && (
