@@ -20,7 +20,12 @@ module.exports = defineConfig([
       'import/no-unresolved': 'off',
     },
   },
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
+  {
+    files: ['**/*.js'],
+    languageOptions: {
+      globals: { __dirname: 'readonly', __filename: 'readonly', jest: 'readonly' },
+    },
+  },
   {
     files: ['**/*.{ts,tsx,mts}'],
     ignores: ['**/__tests__/**'],
