@@ -65,6 +65,7 @@ export function Sheet({ title, onClose, children, footer, hasOwnScroll }: SheetP
                     <View className='shrink gap-3 px-5 pb-5'>{children}</View>
                   ) : (
                     <ScrollView
+                      tabIndex={0}
                       keyboardShouldPersistTaps='handled'
                       contentContainerClassName='gap-4 px-5 pb-5'
                     >

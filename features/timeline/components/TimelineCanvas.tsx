@@ -92,7 +92,7 @@ export function TimelineCanvas({ scene, fonts, viewport, scrolledHours }: Timeli
           </Group>
         </Group>
         <Rect {...readingColumn} width={HOUR_WIDTH} opacity={0.14} />
-        <Rect {...readingColumn} x={readingColumn.x - 0.75} width={1.5} />
+        <Rect {...readingColumn} x={readingColumn.x - 0.75} width={1.5} opacity={0.7} />
         {scene.tidePoints.length > 1 && (
           <Group transform={scrollTransform}>
             <TideDot tidePoints={scene.tidePoints} scrolledHours={scrolledHours} />

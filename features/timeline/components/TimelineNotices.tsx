@@ -54,9 +54,13 @@ export function TimelineNotices({
         />
       )}
       {notes.length > 0 && (
-        <Text variant='caption' className='-my-0.5 px-4 font-semibold text-primary'>
-          {notes.join(' · ')}
-        </Text>
+        <View className='-my-0.5 flex-row flex-wrap gap-x-3 px-4'>
+          {notes.map(note => (
+            <Text key={note} variant='caption' className='shrink font-semibold text-primary'>
+              {note}
+            </Text>
+          ))}
+        </View>
       )}
     </>
   );

@@ -83,8 +83,5 @@ export function describeHourAloud(
     `Rainfall ${formatter.rain.format(hour.weather?.rainMm)}`,
     extras,
   ];
-  return joinParts(sentences, '. ')
-    .replace('↑', 'rising')
-    .replace('↓', 'falling')
-    .replaceAll(' ·', ',');
+  return joinParts(sentences, '. ').replaceAll(' ·', ',');
 }

@@ -44,11 +44,10 @@ export function describeTide(context: HourContext): HourStat {
     hour: { tide },
   } = context;
   if (!tide) return { label: 'Tide', value: MISSING_VALUE, detail: 'no tides' };
-  const isRising = tide.direction === 'flood';
   const nextTurn = tide.nearbyTurns.find(turn => isUpcoming(context, turn.time));
   return {
-    label: 'Tide',
-    value: `${formatter.height.format(tide.heightM)} ${isRising ? '↑' : '↓'}`,
+    label: tide.direction === 'flood' ? 'Tide rising' : 'Tide falling',
+    value: formatter.height.format(tide.heightM),
     detail: nextTurn
       ? `${nextTurn.type} ${formatter.formatTime(nextTurn.time, conditions.zone)}`
       : tide.direction,

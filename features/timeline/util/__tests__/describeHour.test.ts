@@ -31,8 +31,8 @@ test('a range under 0.1 m is described in place of a size', () => {
 
 test('the tide gives its height, its direction and the next turn', () => {
   expect(describeTestHour(12).stats[0]).toEqual({
-    label: 'Tide',
-    value: '6.0 m ↑',
+    label: 'Tide rising',
+    value: '6.0 m',
     detail: 'HW 15:00',
   });
 });
