@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FakeWeatherProviders } from '~/dev/server/fakeProviders/weatherProviders';
-import { SERVER_BUNDLE_PATH } from './buildServer';
+import packageJson from '~/package.json';
 
 export interface ServerProcess {
   origin: string;
@@ -58,7 +58,7 @@ export async function startServerProcess(
   }
 
   async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
-    child.kill(signal);
+    if (!child.killed) child.kill(signal);
     await closed;
     return child.exitCode;
   }
@@ -66,12 +66,13 @@ export async function startServerProcess(
   return { origin, port, child, getOutput, stop };
 }
 
-/** Runs the bundle that `buildServer` wrote, with a rate limit that no load test reaches. */
+/** Runs the command of `npm run server`, with a rate limit that no load test reaches. */
 export async function startBackend(
   providers: FakeWeatherProviders,
   environment: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  return startServerProcess([process.execPath, SERVER_BUNDLE_PATH], await findFreePort(), {
+  const nodeArguments = packageJson.scripts.server.split(' ').slice(1);
+  return startServerProcess([process.execPath, ...nodeArguments], await findFreePort(), {
     RATE_LIMIT_PER_MINUTE: '100000000',
     ...providers.environment,
     ...environment,

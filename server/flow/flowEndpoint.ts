@@ -17,6 +17,9 @@ const MAX_STATION_DISTANCE_KM = 30;
 /** The forecast's days and one either side. */
 const MAX_SAMPLED_DAYS = MAX_FORECAST_DAYS + 2;
 
+/** About 9 MB, since a day with hourly samples takes five times the memory of a day of tides. */
+const MAX_CACHED_DAYS = 2000;
+
 function listSampleTimes({ days, timeZone }: LocalSpan): number[] {
   return listDays(days)
     .slice(0, MAX_SAMPLED_DAYS)
@@ -25,7 +28,7 @@ function listSampleTimes({ days, timeZone }: LocalSpan): number[] {
 }
 
 export function createFlowEndpoint(getNow: Clock): Endpoint {
-  const cache = createPredictionCache<FlowPrediction>();
+  const cache = createPredictionCache<FlowPrediction>(MAX_CACHED_DAYS);
 
   return defineEndpoint({
     path: '/flow',

@@ -1,7 +1,8 @@
 import type { Station as StationRecord } from '@neaps/tide-database';
-import { createTidePredictor } from '@neaps/tide-predictor';
+import { createTidePredictor, type HarmonicConstituent } from '@neaps/tide-predictor';
+import { LRUCache } from 'lru-cache';
 import { DAY_MS, MINUTE_MS, type EpochDay } from '~/lib/time';
-import { padInterval, SECOND_MS } from '~/server/util/time';
+import { SECOND_MS } from '~/server/util/time';
 import { getDayAstronomy } from './dayAstronomy';
 import { interpolateSamples, STENCIL_RADIUS } from './interpolateSamples';
 import { correctPhases, getConvention } from './phaseCorrections';
@@ -23,6 +24,33 @@ export interface HarmonicSeries {
   getLocalCurve(time: number): Curve;
 }
 
+/** About 4 MB. Thousands of subordinate stations share the samples of a few reference stations. */
+const sampleCache = new LRUCache<string, number[], Parameters<typeof sampleDay>>({
+  max: 6000,
+  memoMethod: (_key, _stale, { context }) => sampleDay(...context),
+});
+
+function sampleDay(
+  stationId: string,
+  constituents: HarmonicConstituent[],
+  day: EpochDay,
+): number[] {
+  const astronomy = getDayAstronomy(getConvention(stationId), day);
+  const corrected = correctPhases(stationId, constituents, astronomy.phaseCorrections);
+  // The predictor honours `constituentModels`, although its option type omits it.
+  const options = {
+    nodeCorrections: astronomy.nodeCorrections,
+    constituentModels: astronomy.getModels(corrected),
+  };
+  return createTidePredictor(corrected, options)
+    .getTimelinePrediction({
+      start: new Date(day * DAY_MS - DAY_MARGIN_MS),
+      end: new Date((day + 1) * DAY_MS - SAMPLE_STEP_MS + DAY_MARGIN_MS),
+      timeFidelity: SAMPLE_STEP_MS / SECOND_MS,
+    })
+    .map(({ level }) => level);
+}
+
 /**
  * The sum is sampled one whole UTC day at a time and interpolated between samples, so the value at
  * an instant never depends on the span that was requested.
@@ -31,34 +59,21 @@ export function createHarmonicSeries(
   record: Pick<StationRecord, 'id' | 'harmonic_constituents'>,
   meanValue: number,
 ): HarmonicSeries {
-  const convention = getConvention(record.id);
+  const { id } = record;
   const constituents = record.harmonic_constituents.filter(({ amplitude }) => amplitude !== 0);
   const curvesByDay = new Map<EpochDay, Curve>();
 
-  function predictDay(day: EpochDay): Curve {
-    const astronomy = getDayAstronomy(convention, day);
-    const corrected = correctPhases(record.id, constituents, astronomy.phaseCorrections);
-    const options = {
-      nodeCorrections: astronomy.nodeCorrections,
-      constituentModels: astronomy.getModels(corrected),
-    };
-    const dayInterval = { start: day * DAY_MS, end: (day + 1) * DAY_MS };
-    const { start, end } = padInterval(dayInterval, DAY_MARGIN_MS);
-    const samples = createTidePredictor(corrected, options)
-      .getTimelinePrediction({
-        start: new Date(start),
-        end: new Date(end - SAMPLE_STEP_MS),
-        timeFidelity: SAMPLE_STEP_MS / SECOND_MS,
-      })
-      .map(({ level }) => meanValue + level);
-    return time => interpolateSamples(samples, (time - start) / SAMPLE_STEP_MS);
+  function createDayCurve(day: EpochDay): Curve {
+    const samples = sampleCache.memo(`${id} ${day}`, { context: [id, constituents, day] });
+    const start = day * DAY_MS - DAY_MARGIN_MS;
+    return time => meanValue + interpolateSamples(samples, (time - start) / SAMPLE_STEP_MS);
   }
 
   function getLocalCurve(time: number): Curve {
     const day = Math.floor(time / DAY_MS);
     let curve = curvesByDay.get(day);
     if (!curve) {
-      curve = predictDay(day);
+      curve = createDayCurve(day);
       curvesByDay.set(day, curve);
     }
     return curve;

@@ -4,7 +4,7 @@ import { encodeReply, sendReply, type EncodedReply } from './encodedReply';
 import type { Clock, Endpoint } from './endpoint';
 
 /** Per endpoint. A 16-day reply is about 2 kB. */
-const CACHE_BOUNDS = { max: 2000, maxSize: 6_000_000 };
+const CACHE_BOUNDS = { max: 1500, maxSize: 4_000_000 };
 
 export function createRouteHandler(endpoint: Endpoint, getNow: Clock): Handler {
   const repliesByUrl = new LRUCache<string, EncodedReply>({

@@ -1,16 +1,15 @@
 import { LRUCache } from 'lru-cache';
 import { DAY_MS, type Interval } from '~/lib/time';
 
-/** About 1,600 predictions of the default span. Their memory is proportional to their days. */
-const MAX_CACHED_DAYS = 30_000;
-
 export interface PredictionCache<Prediction> {
   getOrPredict(stationId: string, interval: Interval, predict: () => Prediction): Prediction;
 }
 
 /** Keyed by station and not by position, so that all marks near a station share an entry. */
-export function createPredictionCache<Prediction extends object>(): PredictionCache<Prediction> {
-  const cache = new LRUCache<string, Prediction>({ maxSize: MAX_CACHED_DAYS });
+export function createPredictionCache<Prediction extends object>(
+  maxDayCount: number,
+): PredictionCache<Prediction> {
+  const cache = new LRUCache<string, Prediction>({ maxSize: maxDayCount });
   return {
     getOrPredict(stationId, { start, end }, predict) {
       const key = `${stationId} ${start} ${end}`;

@@ -10,8 +10,11 @@ import { getChartDatum } from './chartDatum';
 import { getMeanRangeM } from './meanRange';
 import { predictTide, type TidePrediction } from './predictTide';
 
+/** About 11 MB, or 650 predictions of the default span. */
+const MAX_CACHED_DAYS = 12_000;
+
 export function createTidesEndpoint(getNow: Clock): Endpoint {
-  const cache = createPredictionCache<TidePrediction>();
+  const cache = createPredictionCache<TidePrediction>(MAX_CACHED_DAYS);
 
   return defineEndpoint({
     path: '/tides',

@@ -30,7 +30,7 @@ async function startCluster(context: TestContext, environment: Record<string, st
   const [first, second] = await Promise.all([startCopy(), startCopy()]);
   const nginx = await startNginx(first.port, second.port);
   context.after(() => nginx.stop());
-  return { first, second, nginx };
+  return { first, second, nginx, providers };
 }
 
 await buildServer();
@@ -66,7 +66,7 @@ for (const signal of ['SIGTERM', 'SIGKILL'] as const) {
 }
 
 await test('two healthy copies', async context => {
-  const { nginx } = await startCluster(context, { RATE_LIMIT_PER_MINUTE: '5' });
+  const { first, nginx, providers } = await startCluster(context, { RATE_LIMIT_PER_MINUTE: '5' });
   const url = nginx.origin + buildPath(0);
   const original = await fetch(url);
   const originalBody = await original.text();
@@ -90,5 +90,16 @@ await test('two healthy copies', async context => {
       statuses.push((await fetch(nginx.origin + buildPath(index), { headers })).status);
     }
     assert(statuses.includes(429));
+  });
+
+  // Sent directly, because nginx would hide a dropped request by retrying it.
+  await context.test('a stopping copy finishes a request in flight', async () => {
+    const respondNormally = providers.forecast.respond;
+    providers.forecast.respond = (response, request) => {
+      void first.stop();
+      setTimeout(() => respondNormally(response, request), 300);
+    };
+    assert.equal((await fetch(`${first.origin}/forecast?lat=10&lon=10`)).status, 200);
+    assert.equal(await first.stop(), 0);
   });
 });

@@ -15,7 +15,7 @@ export interface WeatherEntry {
 type FetchEntry = (cell: Position, previous?: WeatherEntry) => Promise<WeatherEntry | null>;
 
 /** At most 16 kB each. */
-const MAX_CELL_COUNT = 2500;
+const MAX_CELL_COUNT = 1500;
 
 /** Past this age, a fresh forecast from the fallback is worth more than the last good one. */
 const MAX_AGE_MS = 2 * DAY_MS;
