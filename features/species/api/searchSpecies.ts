@@ -2,7 +2,7 @@ import { MAX_SEARCH_LENGTH } from '~/contract';
 import type { Species } from '../model/species';
 import {
   createSearchKey,
-  listTypoFragments,
+  createTypoFilter,
   MATCH_RANKS,
   rankLiteralMatch,
   rankTypoMatch,
@@ -49,11 +49,11 @@ function findLiteralMatches(query: SearchKey): SpeciesMatch[] {
 }
 
 function findTypoMatches(query: SearchKey, excludedSpecies: Set<Species>): SpeciesMatch[] {
-  const fragments = listTypoFragments(query);
-  const hasFragment = (text: string) => fragments.some(fragment => text.includes(fragment));
-  const rankMatch: RankMatch = name => (hasFragment(name.text) ? rankTypoMatch(name, query) : null);
+  const isCandidate = createTypoFilter(query);
+  if (!isCandidate) return [];
+  const rankMatch: RankMatch = name => (isCandidate(name.text) ? rankTypoMatch(name, query) : null);
   return loadSearchIndex()
-    .filter(entry => hasFragment(entry.allText) && !excludedSpecies.has(entry.species))
+    .filter(entry => isCandidate(entry.allText) && !excludedSpecies.has(entry.species))
     .flatMap(entry => findBestMatch(entry, query, rankMatch) ?? []);
 }
 
@@ -68,15 +68,15 @@ function compareMatches(first: SpeciesMatch, second: SpeciesMatch): number {
 }
 
 /**
- * The species with a name that matches `text`, best first. A typo is assumed only if `text` is not
- * itself a word of some name.
+ * The species with a name that matches `text`, best first. A typo is assumed only if no word of
+ * any name starts with `text`.
  */
 export function searchSpecies(text: string): SpeciesMatch[] {
   if (text.length > MAX_SEARCH_LENGTH) return [];
   const query = createSearchKey(text);
   if (query.text === '') return [];
   const matches = findLiteralMatches(query);
-  if (!matches.some(match => match.rank <= MATCH_RANKS.wholeWords)) {
+  if (!matches.some(match => match.rank <= MATCH_RANKS.wordPrefix)) {
     matches.push(...findTypoMatches(query, new Set(matches.map(match => match.species))));
   }
   return matches.sort(compareMatches);

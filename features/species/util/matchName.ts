@@ -61,32 +61,34 @@ function hasWordPrefixes(name: SearchKey, prefixes: string[]): boolean {
 }
 
 /**
- * Text that a name within one edit of `query` must contain one of. An edit leaves one half of the
- * query intact, unless it transposes the two characters in the middle.
+ * A quick test that any text with a match within one edit of `query` passes, or `null` if `query`
+ * is too short. An edit leaves one half of it intact, unless it transposes the middle two characters.
  */
-export function listTypoFragments({ text }: SearchKey): string[] {
-  if (text.length < MIN_TYPO_QUERY_LENGTH) return [];
-  const middle = Math.floor(text.length / 2);
-  const head = text.slice(0, middle);
-  const tail = text.slice(middle);
-  return [head, tail, head.slice(0, -1) + tail.charAt(0) + head.slice(-1) + tail.slice(1)];
+export function createTypoFilter(query: SearchKey): ((text: string) => boolean) | null {
+  if (query.text.length < MIN_TYPO_QUERY_LENGTH) return null;
+  const middle = Math.floor(query.text.length / 2);
+  const head = query.text.slice(0, middle);
+  const tail = query.text.slice(middle);
+  const transposed = head.slice(0, -1) + tail.charAt(0) + head.slice(-1) + tail.slice(1);
+  return text => text.includes(head) || text.includes(tail) || text.includes(transposed);
 }
 
-/** Within one edit, one of the first two characters is still among the first two. */
-function hasSimilarStart(text: string, start: number, query: string): boolean {
-  const first = text[start];
-  const second = text[start + 1];
-  return first === query[0] || first === query[1] || second === query[0] || second === query[1];
+function hasSimilarWordPrefix({ text, boundaries }: SearchKey, query: string): boolean {
+  const queryStart = query.slice(0, 2);
+  for (const start of boundaries) {
+    if (text.length - start < query.length - 1) break;
+    // Within one edit, one of the first two characters is still among the first two.
+    if (!queryStart.includes(text.charAt(start)) && !queryStart.includes(text.charAt(start + 1)))
+      continue;
+    for (const change of LENGTH_CHANGES) {
+      if (isWithinOneEdit(text.slice(start, start + query.length + change), query)) return true;
+    }
+  }
+  return false;
 }
 
 export function rankTypoMatch(name: SearchKey, { text }: SearchKey): number | null {
-  const starts = name.boundaries.filter(start => hasSimilarStart(name.text, start, text));
-  const hasSimilarPrefix = starts.some(start =>
-    LENGTH_CHANGES.some(change =>
-      isWithinOneEdit(name.text.slice(start, start + text.length + change), text),
-    ),
-  );
-  if (!hasSimilarPrefix) return null;
+  if (!hasSimilarWordPrefix(name, text)) return null;
   if (isWithinOneEdit(name.text, text)) return MATCH_RANKS.wholeNameTypo;
   const hasSimilarWord = name.words.some(word => isWithinOneEdit(word, text));
   return hasSimilarWord ? MATCH_RANKS.wholeWordTypo : MATCH_RANKS.prefixTypo;
