@@ -20,7 +20,7 @@ test('three of 500 marks are found by search and compared for Sunday', async ({ 
   await getButton(page, /^Choose marks/).click();
   for (const name of ['Wreck 590', 'Wreck 333', 'Pier']) {
     await page.getByRole('dialog').getByRole('searchbox').fill(name);
-    await page.getByRole('checkbox', { name }).click();
+    await page.getByRole('checkbox', { name: new RegExp(`^${name}`) }).click();
   }
   await getButton(page, 'Compare 3 marks').click();
   await getButton(page, /^Choose a day/).click();

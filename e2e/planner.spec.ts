@@ -97,6 +97,13 @@ test('a match is shared as a calendar file', async ({ page }) => {
   );
 });
 
+test('with no mark the planner leads to Add mark', async ({ page }) => {
+  await openPlanner(page, { marks: [] });
+  await expect(page.getByRole('heading', { name: 'The planner needs a mark' })).toBeVisible();
+  await getButton(page, 'Add mark').click();
+  await expect(page.getByRole('textbox', { name: 'Coordinates' })).toBeVisible();
+});
+
 test('on the free tier the planner is locked, and leads to Upgrade', async ({ page }) => {
   await openPlanner(page, { tier: 'free' });
   await expect(page.getByRole('heading', { name: 'The planner is part of Plus' })).toBeVisible();

@@ -28,7 +28,7 @@ function PickerInput({ label, value, onChange, ...props }: PickerInputProps) {
       }}
       style={{
         minHeight: 48,
-        padding: '0 14px',
+        padding: '0 6px 0 12px',
         border: `1px solid ${palette.outline}`,
         borderRadius: 12,
         background: palette.card,

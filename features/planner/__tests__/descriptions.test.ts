@@ -33,7 +33,8 @@ describe('a match', () => {
   function describeFirstDay(scenario: Scenario) {
     const match = planFirstDay({ getHeightM: getTwiceDailyHeightM, ...scenario });
     const wish = toWish(createTestPrefs(scenario.prefs));
-    return describeMatch(match, { wish, zone: createTimeZone(LONDON_ZONE), formatter });
+    const text = describeMatch(match, { wish, zone: createTimeZone(LONDON_ZONE), formatter });
+    return text.replace(/\s/g, ' ');
   }
 
   test('names its hours, the nearest turn and the size of the tide', () => {

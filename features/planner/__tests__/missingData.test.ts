@@ -37,6 +37,10 @@ test('an overnight window that runs beyond the saved data is unknown', () => {
   expect(fills).toEqual(['whole', 'unknown', 'unknown']);
 });
 
+test('days beyond every saved reply are unknown even with no preference', () => {
+  expect(listFills({ replies: SHORT_REPLIES })).toEqual(['whole', 'whole', 'unknown']);
+});
+
 test('missing tides do not affect a plan by light alone', () => {
   const fills = listFills({ replies: { tides: undefined }, prefs: { light: 'dusk' } });
   expect(fills).toEqual(['part', 'part', 'part']);

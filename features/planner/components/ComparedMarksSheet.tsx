@@ -1,8 +1,6 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
-import { Button, ListRow, SearchBox, Sheet, Text } from '~/components/ui';
+import { Button, CheckIndicator, ListRow, SearchBox, Sheet, Text } from '~/components/ui';
 import { searchMarks, type Mark } from '~/features/mark';
 import { useFormatter } from '~/features/settings';
 import { getDistanceKm } from '~/lib/geo';
@@ -25,18 +23,15 @@ function MarkChecklist({ origin, sortedMarks, chosenIds }: ComparedMarks) {
   function renderMark({ item: mark }: { item: Mark }) {
     const isChosen = chosenIds.includes(mark.id);
     const isDisabled = isFull && !isChosen;
+    const distance = formatDistance(getDistanceKm(origin, mark));
     const toggledIds = isChosen ? chosenIds.filter(id => id !== mark.id) : [...chosenIds, mark.id];
     return (
       <ListRow
         role='checkbox'
         aria-checked={isChosen}
-        icon={isChosen ? SquareCheck : Square}
         title={mark.name}
-        trailing={
-          mark.id !== origin.id && (
-            <Text variant='detail'>{formatDistance(getDistanceKm(origin, mark))}</Text>
-          )
-        }
+        description={mark.id === origin.id ? undefined : `${distance} from ${origin.name}`}
+        trailing={<CheckIndicator isChecked={isChosen} />}
         disabled={isDisabled}
         className={isDisabled ? 'opacity-50' : undefined}
         onPress={() => setChosenMarkIds(toggledIds)}

@@ -39,8 +39,8 @@ export function DayCell({
       aria-label={joinDetails(nameParts, ', ')}
       disabled={isDisabled}
       className={mergeClasses(
-        'flex-1 items-center gap-[2px] rounded-xl py-[3px] active:bg-muted',
-        isHighlighted && 'bg-accent',
+        'items-center gap-[2px] rounded-xl border border-transparent py-[2px] active:bg-muted',
+        isHighlighted && 'border-primary',
         isDisabled && 'opacity-40',
       )}
       onPress={onPress}

@@ -32,7 +32,7 @@ export function MatchCard({ mark, match, description, showMoon, onOpen }: MatchC
       >
         <FillRing fill={fill} fraction={fraction} label={formatDay(day, 'dayOfMonth')} />
         <View className='flex-1 gap-0.5'>
-          <View className='flex-row flex-wrap items-center justify-between gap-x-1'>
+          <View className='flex-row flex-wrap items-center justify-between gap-1'>
             <Text
               variant='strong'
               className='shrink'

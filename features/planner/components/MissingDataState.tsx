@@ -18,7 +18,7 @@ function NoTideStationState({ markId, station }: { markId: string; station: Stat
     <EmptyState
       icon={Waves}
       title='No tide station near this mark'
-      message={`The nearest is ${nearestStation} away, so its tides may differ.`}
+      message={`The nearest is ${nearestStation} away. Its tides may differ.`}
     >
       <Button
         label='Plan by light alone'

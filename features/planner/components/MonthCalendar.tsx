@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Heading, IconButton, Text } from '~/components/ui';
 import { formatDay } from '~/lib/format';
@@ -54,9 +54,9 @@ export function MonthCalendar({ span, initialDay, renderDay }: MonthCalendarProp
       {listMonthWeeks(monthStart, firstWeekday).map((week, rowIndex) => (
         <View key={rowIndex} className='flex-row'>
           {week.map((day, columnIndex) => (
-            <Fragment key={columnIndex}>
-              {day === null ? <View className='flex-1' /> : renderDay(day)}
-            </Fragment>
+            <View key={columnIndex} className='flex-1'>
+              {day !== null && renderDay(day)}
+            </View>
           ))}
         </View>
       ))}

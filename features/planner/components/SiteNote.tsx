@@ -14,7 +14,7 @@ function describeTideSource(site: Site, tides: TidesReply, formatter: Formatter)
 }
 
 function findZoneNote(zone: TimeZone, days: readonly PlannerDay[]): string | null {
-  for (const { day } of days) {
+  for (const { day } of days.filter(({ fill }) => fill !== 'unknown')) {
     const note = describeForeignTimeZone(zone, getLocalNoon(zone, day));
     if (note) return note;
   }

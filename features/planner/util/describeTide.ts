@@ -11,6 +11,8 @@ import { overlapsInterval, type Interval } from '~/lib/time';
 import type { TimeZone } from '~/lib/timeZone';
 import { mergeAdjacentHours } from './mergeAdjacentHours';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export interface DescriptionContext {
   wish: Wish;
   zone: TimeZone;
@@ -42,7 +44,9 @@ export function describeNearestTurns(
 ): string | null {
   const turns = listNearestTurns(hours, wish);
   if (turns.length === 0) return null;
-  return turns.map(turn => `${turn.type} ${formatter.formatTime(turn.time, zone)}`).join(', ');
+  return turns
+    .map(turn => `${turn.type}${NO_BREAK_SPACE}${formatter.formatTime(turn.time, zone)}`)
+    .join(', ');
 }
 
 /** The size on the day of the first hour, which can be the day after an overnight window starts. */

@@ -15,6 +15,8 @@ export function dependsOnTide({ tide, tideSize }: Wish): boolean {
 }
 
 function hasDataForWish({ hasData }: WindowDay, wish: Wish): boolean {
+  // Beyond both replies the zone's offset is unknown, and so are the window's instants.
+  if (!hasData.tide && !hasData.light) return false;
   if (wish.lights && !hasData.light) return false;
   if (dependsOnTide(wish) && !hasData.tide) return false;
   const dependsOnSlack = wish.tide?.kind === 'state' && wish.tide.state === 'slack';
