@@ -1,23 +1,17 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { Screen, ScreenHeader } from '~/components/ui';
-import { SelectedMarkButton } from '~/features/mark';
+import { Screen } from '~/components/ui';
 import { PlannerSetup, PlanOverview, useFishingWindows } from '~/features/planner';
-import { MenuButton } from '../navigation/HeaderButtons';
 import type { PlannerRoutes } from '../navigation/routes';
 import { StorageNotices } from '../StorageNotices';
 import { PlannerGate } from './PlannerGate';
+import { PlannerHeader } from './PlannerHeader';
 
 export function PlannerScreen({
   navigation,
 }: NativeStackScreenProps<PlannerRoutes, 'PlannerHome'>) {
   const hasWindows = useFishingWindows().length > 0;
-  const header = (
-    <ScreenHeader title='Planner' leading={<MenuButton />}>
-      <SelectedMarkButton className='mr-2 max-w-[45%]' />
-    </ScreenHeader>
-  );
   return (
-    <Screen header={header}>
+    <Screen header={<PlannerHeader />}>
       <StorageNotices />
       <PlannerGate>
         {mark =>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { PressableCard, Skeleton, Text } from '~/components/ui';
 import { useFormatter } from '~/features/settings';
 import { formatCount } from '~/lib/text';
@@ -12,6 +12,8 @@ import { SiteNote } from './SiteNote';
 import { WorstComfortBadge } from './WorstComfortBadge';
 
 const RING_SIZE = 28;
+/** With less room than this for the name, the comfort badge moves under it. */
+const MIN_NAME_WIDTH = 96;
 
 function describeFill({ plannerDay, isLoading }: MarkComparison): string {
   if (!plannerDay || plannerDay.fill === 'unknown')
@@ -28,6 +30,7 @@ export interface ComparisonCardProps {
 export function ComparisonCard({ comparison, onOpenSession }: ComparisonCardProps) {
   const { mark, distanceKm, hours, isLoading, plannerDay, replies, zone } = comparison;
   const { formatDistance } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const hasData = zone !== null && plannerDay !== null;
 
   function openSession() {
@@ -47,7 +50,7 @@ export function ComparisonCard({ comparison, onOpenSession }: ComparisonCardProp
           fraction={plannerDay?.fraction ?? 0}
           size={RING_SIZE}
         />
-        <View className='shrink grow basis-24'>
+        <View className='shrink grow' style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
           <Text variant='strong'>{mark.name}</Text>
           <Text variant='detail'>
             {joinDetails([describeFill(comparison), distanceKm > 0 && formatDistance(distanceKm)])}

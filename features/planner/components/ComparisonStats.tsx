@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Stat } from '~/components/ui';
 import { useFormatter } from '~/features/settings';
 import { MISSING_VALUE } from '~/lib/format';
@@ -19,8 +19,7 @@ import {
 } from '../util/summarizeWeather';
 import { toWish } from '../util/toWish';
 
-/** Equal columns, so that the figures of all the marks line up. They stack under large text. */
-const COLUMN_CLASSES = 'shrink grow basis-[4.5rem]';
+const MAX_THREE_COLUMN_FONT_SCALE = 1.4;
 
 export interface ComparisonStatsProps {
   comparison: MarkComparison;
@@ -32,6 +31,9 @@ export function ComparisonStats({
   zone,
 }: ComparisonStatsProps) {
   const formatter = useFormatter();
+  const isStacked = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
+  // Equal columns line up the figures of all the marks.
+  const statClasses = isStacked ? 'w-full' : 'shrink grow basis-[4.5rem]';
   const context = { wish: toWish(usePlannerPrefs()), zone, formatter };
   const tideDetails = [
     describeNearestTurns(hours, context),
@@ -44,19 +46,19 @@ export function ComparisonStats({
         label='Tide'
         value={describeTideDirections(hours) ?? MISSING_VALUE}
         detail={joinDetails(tideDetails, '\n')}
-        className={COLUMN_CLASSES}
+        className={statClasses}
       />
       <Stat
         label='Wind'
         value={formatter.wind.format(findPeakWeather(hours, 'windMs')?.windMs)}
         detail={joinDetails(windDetails, '\n')}
-        className={COLUMN_CLASSES}
+        className={statClasses}
       />
       <Stat
         label='Swell'
         value={formatter.height.format(findPeakWeather(hours, 'swellM')?.swellM)}
         detail={describeSwellDetail(hours)}
-        className={COLUMN_CLASSES}
+        className={statClasses}
       />
     </View>
   );
