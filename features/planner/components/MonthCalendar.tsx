@@ -47,7 +47,7 @@ export function MonthCalendar({ span, initialDay, renderDay }: MonthCalendarProp
       <View aria-hidden className='flex-row pb-1'>
         {listWeekdays(firstWeekday).map(weekday => (
           <Text key={weekday} variant='caption' className='flex-1 text-center'>
-            {formatWeekday(weekday, 'narrow')}
+            {formatWeekday(weekday).charAt(0)}
           </Text>
         ))}
       </View>

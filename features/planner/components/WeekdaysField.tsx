@@ -12,7 +12,7 @@ export function WeekdaysField({ control }: { control: Control<WindowDraft> }) {
   const { field, fieldState } = useController({ control, name: 'weekdays' });
   const choices = listWeekdays(useFirstWeekday()).map(weekday => ({
     value: String(weekday),
-    label: formatWeekday(weekday, 'abbreviated'),
+    label: formatWeekday(weekday),
   }));
   return (
     <FieldFrame label={LABEL} error={fieldState.error?.message}>

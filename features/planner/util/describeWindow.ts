@@ -1,6 +1,5 @@
-import type { Day } from 'date-fns';
-import { enUS } from 'date-fns/locale/en-US';
-import type { Formatter } from '~/lib/format';
+import { formatDay, type Formatter } from '~/lib/format';
+import { parseIsoDate } from '~/lib/time';
 import {
   ALL_WEEKDAYS,
   MONDAY_TO_FRIDAY,
@@ -15,8 +14,11 @@ const NAMED_WEEKDAY_SETS = [
   { name: 'Weekends', weekdays: SATURDAY_AND_SUNDAY },
 ];
 
-export function formatWeekday(weekday: number, width: 'narrow' | 'abbreviated'): string {
-  return enUS.localize.day(weekday as Day, { width });
+const REFERENCE_SUNDAY = parseIsoDate('1970-01-04');
+
+/** "Sat". */
+export function formatWeekday(weekday: number): string {
+  return formatDay(REFERENCE_SUNDAY + weekday, 'weekday');
 }
 
 /** "Weekends", or "Mon, Wed". */
@@ -28,7 +30,7 @@ export function describeWeekdays(weekdays: readonly number[], firstWeekday: numb
   if (namedSet) return namedSet.name;
   return week
     .filter(weekday => weekdays.includes(weekday))
-    .map(weekday => formatWeekday(weekday, 'abbreviated'))
+    .map(formatWeekday)
     .join(', ');
 }
 
