@@ -10,7 +10,8 @@ import {
 import { editMark, type Mark } from '~/features/mark';
 import { useFormatter } from '~/features/settings';
 import { useNow } from '~/hooks/useNow';
-import { describeForeignTimeZone } from '~/lib/format';
+import { describeForeignTimeZone, formatDay } from '~/lib/format';
+import { getLocalDay } from '~/lib/timeZone';
 import { getDaysInterval } from '../util/findHour';
 
 export interface TimelineNoticesProps {
@@ -33,7 +34,7 @@ export function TimelineNotices({
   const notes = [
     isWithinForecast
       ? forecast.replies.forecast?.notice
-      : 'Beyond the forecast: tide and light only',
+      : `${formatDay(getLocalDay(conditions.zone, firstShownTime), 'long')} is beyond the forecast: tide and light only`,
     describeForeignTimeZone(conditions.zone, firstShownTime),
   ].filter(Boolean);
 

@@ -40,17 +40,24 @@ export function TimelineToolbar({
   return (
     <View className='px-3'>
       <View className='flex-row flex-wrap items-start justify-end gap-1.5'>
-        <View className='min-w-32 flex-1 items-start'>{speciesChip}</View>
-        <Button variant='outline' size='compact' label='Now' onPress={onNowPress} />
-        {tideStation && (
+        <View className='min-w-40 flex-1 items-start'>{speciesChip}</View>
+        <View className='flex-row gap-1.5'>
+          <Button variant='outline' size='compact' label='Now' onPress={onNowPress} />
+          {tideStation && (
+            <IconButton
+              isOutlined
+              icon={Table}
+              label='Tide table'
+              onPress={() => setOpenSheet('tideTable')}
+            />
+          )}
           <IconButton
             isOutlined
-            icon={Table}
-            label='Tide table'
-            onPress={() => setOpenSheet('tideTable')}
+            icon={Info}
+            label='Legend'
+            onPress={() => setOpenSheet('legend')}
           />
-        )}
-        <IconButton isOutlined icon={Info} label='Legend' onPress={() => setOpenSheet('legend')} />
+        </View>
       </View>
       <SourcesButton replies={replies} />
       {openSheet === 'tideTable' && tideStation && (
