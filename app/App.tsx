@@ -1,8 +1,7 @@
-import { PortalHost } from '@rn-primitives/portal';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastHost } from '~/components/ui';
+import { SheetHost, ToastHost } from '~/components/ui';
 import { SubscriptionSync } from '~/features/plus';
 import { FormatterProvider } from '~/features/settings';
 import { ServicesContext } from '~/hooks/useServices';
@@ -28,8 +27,9 @@ export function App({ services }: AppProps) {
                 <QueryProvider>
                   <FormatterProvider>
                     <SubscriptionSync />
-                    <RootNavigator />
-                    <PortalHost />
+                    <SheetHost>
+                      <RootNavigator />
+                    </SheetHost>
                     <ToastHost />
                   </FormatterProvider>
                 </QueryProvider>

@@ -17,6 +17,7 @@ export * from './save-error';
 export * from './screen-header';
 export * from './screen';
 export * from './search-box';
+export { SheetHost } from './sheet-host';
 export * from './sheet';
 export * from './skeleton';
 export * from './stat';

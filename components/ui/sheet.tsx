@@ -1,19 +1,23 @@
 import * as Dialog from '@rn-primitives/dialog';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { useEffect, useId, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTablet } from '~/hooks/useIsTablet';
 import { mergeClasses } from '~/lib/mergeClasses';
 import { Heading } from './heading';
 import { IconButton } from './icon-button';
+import { useRegisterSheet } from './sheet-host';
 import { SlideIn } from './slide-in';
 import { ThemeScope } from './theme-scope';
 
 export interface SheetProps {
   title: string;
   onClose: () => void;
-  /** Rendered in a portal, so it sees the app's root contexts but not the screen's. */
+  /**
+   * Rendered in a portal, so it sees the app's root contexts but not the screen's. Props arrive one
+   * commit late, so a text input's state must be inside it, or the phone reverts each keystroke.
+   */
   children: ReactNode;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
@@ -27,10 +31,23 @@ const TOP_MARGIN = 24;
 export function Sheet({ title, onClose, children, footer, hasOwnScroll }: SheetProps) {
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const bottomInset = isTablet ? 0 : insets.bottom;
+  const sheetId = useId();
+  useRegisterSheet();
+  // KeyboardAvoidingView does not avoid a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Dialog.Root open onOpenChange={onClose} className='absolute'>
       <Dialog.Portal>
-        <Dialog.Content aria-label={title} className='absolute inset-0'>
+        <Dialog.Content
+          // The host renders portals without keys, so a sheet would inherit the last one's back handler.
+          key={sheetId}
+          aria-label={title}
+          className='absolute inset-0'
+          // By default it claims every touch, and a responder stops the scroll views inside it.
+          onStartShouldSetResponder={undefined}
+        >
           <ThemeScope className='flex-1'>
             <Pressable
               aria-hidden
@@ -40,6 +57,7 @@ export function Sheet({ title, onClose, children, footer, hasOwnScroll }: SheetP
             />
             <KeyboardAvoidingView
               behavior='padding'
+              keyboardVerticalOffset={-bottomInset}
               pointerEvents='box-none'
               className={mergeClasses(
                 'flex-1 items-center',
@@ -53,12 +71,15 @@ export function Sheet({ title, onClose, children, footer, hasOwnScroll }: SheetP
                     'shrink border border-border bg-background',
                     isTablet ? 'mb-6 rounded-3xl' : 'rounded-t-3xl border-b-0',
                   )}
-                  style={{ paddingBottom: isTablet ? 0 : insets.bottom }}
+                  style={{ paddingBottom: bottomInset }}
                 >
                   <View className='flex-row items-center gap-2 py-2 pl-5 pr-2'>
-                    <Dialog.Title asChild>
-                      <Heading className='flex-1'>{title}</Heading>
-                    </Dialog.Title>
+                    {/* The native Title ignores `asChild`, so its child cannot take part in layout. */}
+                    <View className='flex-1'>
+                      <Dialog.Title asChild>
+                        <Heading>{title}</Heading>
+                      </Dialog.Title>
+                    </View>
                     <IconButton icon={X} label='Close' onPress={onClose} />
                   </View>
                   {hasOwnScroll ? (
