@@ -14,7 +14,12 @@ export interface ScreenProps {
 export function Screen({ header, children, footer }: ScreenProps) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior='padding' className='flex-1 bg-background'>
+    <KeyboardAvoidingView
+      behavior='padding'
+      // The keyboard covers the home bar, so its inset is not added again.
+      keyboardVerticalOffset={-bottom}
+      className='flex-1 bg-background'
+    >
       <View
         role='main'
         className='flex-1'

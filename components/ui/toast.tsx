@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { IconButton } from './icon-button';
@@ -19,6 +19,8 @@ const BOTTOM_MARGIN = 84;
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 export function showToast(toast: Toast): void {
+  // The keyboard would cover the toast.
+  Keyboard.dismiss();
   useToastStore.setState({ toast });
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
