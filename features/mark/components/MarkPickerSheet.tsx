@@ -8,7 +8,7 @@ import { searchMarks } from '../util/searchMarks';
 /** Up to this many marks fit on screen, and a search field would only be in the way. */
 const MAX_MARKS_WITHOUT_SEARCH = 7;
 
-export function MarkPickerSheet({ onClose }: { onClose: () => void }) {
+function MarkPicker({ onPicked }: { onPicked: () => void }) {
   const marks = useSavedMarks();
   const selectedId = useSelectedMark()?.id;
   const [query, setQuery] = useState('');
@@ -16,11 +16,11 @@ export function MarkPickerSheet({ onClose }: { onClose: () => void }) {
 
   function pickMark(markId: string) {
     selectMark(markId).catch(showSaveError);
-    onClose();
+    onPicked();
   }
 
   return (
-    <Sheet title='Choose a mark' onClose={onClose} hasOwnScroll>
+    <>
       {marks.length > MAX_MARKS_WITHOUT_SEARCH && (
         <SearchBox label='Search marks' value={query} onChangeText={setQuery} />
       )}
@@ -38,6 +38,14 @@ export function MarkPickerSheet({ onClose }: { onClose: () => void }) {
           />
         )}
       />
+    </>
+  );
+}
+
+export function MarkPickerSheet({ onClose }: { onClose: () => void }) {
+  return (
+    <Sheet title='Choose a mark' onClose={onClose} hasOwnScroll>
+      <MarkPicker onPicked={onClose} />
     </Sheet>
   );
 }
