@@ -27,6 +27,8 @@ export function Text({ variant, className, style, ...props }: TextProps) {
     <NativeText
       className={mergeClasses(textClasses({ variant }), className)}
       style={variant === 'figure' ? [TABULAR_FIGURES, style] : style}
+      // Unlike View, the native Text does not translate `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
       {...props}
     />
   );

@@ -27,7 +27,8 @@ export function HourSlider({ store, reading, className }: HourSliderProps) {
   return (
     <View
       accessible
-      role='slider'
+      // iOS gives `role='slider'` no trait, so VoiceOver could not adjust it.
+      accessibilityRole='adjustable'
       aria-label='Hour'
       aria-valuemin={0}
       aria-valuemax={Math.ceil((interval.end - interval.start) / HOUR_MS) - 1}
