@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '~/hooks/useServices';
 import { HOUR_MS } from '~/lib/time';
@@ -13,21 +13,26 @@ export function useReadingLine(sessionStart?: number): {
   moveToNow: () => void;
 } {
   const { clock } = useServices();
-  const store = useMemo(
-    () => createReadingStore(sessionStart ?? clock.getNow()),
+  const createLine = useCallback(
+    () => ({ sessionStart, store: createReadingStore(sessionStart ?? clock.getNow()) }),
     [clock, sessionStart],
   );
+  const [line, setLine] = useState(createLine);
+  if (line.sessionStart !== sessionStart) setLine(createLine());
+  const { store } = line;
   const moveToNow = useCallback(() => moveReadingLine(store, clock.getNow()), [clock, store]);
 
   useEffect(() => {
     if (sessionStart !== undefined) return;
     let lastChangeTime = clock.getNow();
     const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active' && clock.getNow() - lastChangeTime >= HOUR_MS) moveToNow();
+      // A new store, not `moveToNow`: after midnight that would scroll to an offset in yesterday's
+      // days, and Android finishes an animated scroll even after a later `scrollTo`.
+      if (state === 'active' && clock.getNow() - lastChangeTime >= HOUR_MS) setLine(createLine());
       lastChangeTime = clock.getNow();
     });
     return () => subscription.remove();
-  }, [clock, moveToNow, sessionStart]);
+  }, [clock, createLine, sessionStart]);
 
   return { store, moveToNow };
 }
