@@ -37,12 +37,14 @@ export function useTilePictures(
       }
       pictures.set([...recorded]);
       if (pendingTiles.length > 0) timer = setTimeout(() => recordTiles(1));
+      // Each of the painter's paragraphs counts as 1 MB of Hermes's heap until it is disposed.
+      else painter.dispose();
     }
 
     recordTiles(visibleCount);
     return () => {
       clearTimeout(timer);
-      painter.dispose();
+      if (pendingTiles.length > 0) painter.dispose();
     };
   }, [scene, fonts, firstVisibleIndex, visibleCount, pictures]);
 
