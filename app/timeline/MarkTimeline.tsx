@@ -2,7 +2,7 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import Share from 'lucide-react-native/icons/share-2';
 import { useCallback } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton, Screen, ScreenHeader } from '~/components/ui';
 import type { Mark } from '~/features/mark';
 import { PrimeTimeChip } from '~/features/species';
@@ -68,7 +68,7 @@ export function MarkTimeline({ mark, session, onLeaveSession }: MarkTimelineProp
       subtitle={<StationButton mark={mark} replies={forecast.replies} />}
       leading={!isFullScreen && <BackButton />}
     >
-      {isLandscape && compactReadout}
+      {isLandscape && compactReadout && <View className='w-1/2'>{compactReadout}</View>}
       <IconButton
         icon={isFullScreen ? Minimize : Maximize}
         label={isFullScreen ? 'Leave full screen' : 'Full screen'}

@@ -50,7 +50,7 @@ export function ComparisonCard({ comparison, onOpenSession }: ComparisonCardProp
           fraction={plannerDay?.fraction ?? 0}
           size={RING_SIZE}
         />
-        <View className='shrink grow' style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
+        <View className='max-w-full grow' style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
           <Text variant='strong'>{mark.name}</Text>
           <Text variant='detail'>
             {joinDetails([describeFill(comparison), distanceKm > 0 && formatDistance(distanceKm)])}

@@ -21,7 +21,7 @@ export function RelaxationCard({ plan, onEditCriterion }: RelaxationCardProps) {
       <Heading className='text-base'>{describeCause(plan, prefs)}</Heading>
       {plan.relaxations.map(relaxation => (
         <View key={relaxation.criteria.join()} className='flex-row flex-wrap items-center gap-2'>
-          <Text className='shrink grow basis-32 text-sm'>
+          <Text className='max-w-full grow basis-32 text-sm'>
             {`With ${describeRelaxation(relaxation)}, ${formatCount(relaxation.matchCount, 'day')} would match.`}
           </Text>
           <Button

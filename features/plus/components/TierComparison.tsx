@@ -24,7 +24,7 @@ function ComparisonRow({ label, freeText, plusText, className, ...props }: Compa
       <Text variant='label' className={isStacked ? 'w-full' : 'grow basis-20'}>
         {label}
       </Text>
-      <View className='shrink grow-[2] basis-40 flex-row items-center'>
+      <View className='max-w-full grow-[2] basis-40 flex-row items-center'>
         <Text variant='detail' className='w-1/2 text-center'>
           {freeText}
         </Text>

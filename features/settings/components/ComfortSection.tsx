@@ -21,7 +21,7 @@ export function ComfortSection() {
             <View className='min-w-24 items-start'>
               <ComfortBadge rating={rating} windAgainstTide={null} />
             </View>
-            <Text className='shrink grow basis-36 text-sm'>{descriptions[rating]}</Text>
+            <Text className='max-w-full grow basis-36 text-sm'>{descriptions[rating]}</Text>
           </View>
         ))}
       </View>

@@ -41,7 +41,7 @@ export const SpeciesRow = memo(function SpeciesRow({
     >
       <SpeciesSilhouette form={species.form} className='w-[64px]' />
       <View className='flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1'>
-        <View className='shrink grow basis-28'>
+        <View className='max-w-full grow basis-28'>
           <View className='flex-row items-center gap-1.5'>
             <Text variant='strong' className='shrink leading-5'>
               {species.commonName}

@@ -15,7 +15,7 @@ export function CompactReadout({
     <View
       role='region'
       aria-label='Read-out'
-      className='min-h-11 min-w-[45%] flex-row flex-wrap items-center px-4'
+      className='min-h-11 flex-row flex-wrap items-center px-4'
     >
       <HourSlider store={store} reading={reading} className='min-w-32 flex-1' />
       <ComfortButton reading={reading} />

@@ -34,7 +34,7 @@ export const DayChip = memo(function DayChip({
       aria-label={markDay ? undefined : `${weekday} ${dayOfMonth}, locked`}
       accessibilityHint={markDay && describeDayComfort(markDay)}
       className={mergeClasses(
-        'w-[3.25rem] items-center rounded-xl border py-1 active:opacity-70',
+        'min-w-[3.25rem] items-center rounded-xl border p-1 active:opacity-70',
         isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
       )}
       onPress={() => onPress(day)}

@@ -44,7 +44,9 @@ function LegendRow({ symbol, text }: { symbol: ReactNode; text: string }) {
 }
 
 function BadgeRow({ children, text }: { children: ReactNode; text: string }) {
-  return <LegendRow symbol={<View className='w-24 items-start'>{children}</View>} text={text} />;
+  return (
+    <LegendRow symbol={<View className='min-w-24 items-start'>{children}</View>} text={text} />
+  );
 }
 
 export interface LegendSheetProps {

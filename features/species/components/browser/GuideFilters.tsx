@@ -31,7 +31,7 @@ export function GuideFilters({ children }: { children: ReactNode }) {
         />
       )}
       <View className='flex-row flex-wrap items-center gap-2'>
-        <View className='max-w-full grow items-start'>
+        <View className='max-w-full grow basis-36'>
           <MultiChoiceGroup
             label='Fishing from'
             choices={ACCESS_CHOICES}

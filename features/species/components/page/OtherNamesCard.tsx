@@ -12,10 +12,10 @@ export function OtherNamesCard({ names }: Pick<Species, 'names'>) {
       <Heading>Other names</Heading>
       {languages.map(language => (
         <View key={language} accessible className='flex-row flex-wrap gap-x-3'>
-          <Text variant='detail' className='w-24'>
+          <Text variant='detail' className='min-w-24'>
             {LANGUAGE_NAMES[language]}
           </Text>
-          <Text selectable className='shrink grow basis-32 text-left text-sm'>
+          <Text selectable className='max-w-full grow basis-32 text-left text-sm'>
             {names[language]?.map(capitalizeName).join(', ')}
           </Text>
         </View>
