@@ -1,7 +1,7 @@
 import type { Station as StationRecord } from '@neaps/tide-database';
 import type { Interval } from '~/lib/time';
 import { createHarmonicSeries } from '~/server/harmonics/harmonicSeries';
-import { findTurns, removeMinorTurns } from '~/server/harmonics/turns';
+import { findTurns } from '~/server/harmonics/turns';
 import { findBoundary } from '~/server/util/findBoundary';
 import { SECOND_MS } from '~/server/util/time';
 import type { FlowModel, FlowPoint } from './flowModel';
@@ -9,7 +9,7 @@ import { restoreOrder } from './restoreOrder';
 
 export function createReferenceFlow(record: StationRecord, interval: Interval): FlowModel {
   const series = createHarmonicSeries(record, record.current?.mean_flow ?? 0);
-  const turns = removeMinorTurns(findTurns(series, interval));
+  const turns = findTurns(series, interval);
   const points: FlowPoint[] = [];
 
   turns.forEach((turn, index) => {

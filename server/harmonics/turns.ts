@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, type Interval } from '~/lib/time';
 import { findBoundary } from '~/server/util/findBoundary';
 import { padInterval, SECOND_MS } from '~/server/util/time';
-import { SAMPLE_STEP_MS, type HarmonicSeries } from './harmonicSeries';
+import { SAMPLE_STEP_MS } from './daySamples';
+import type { HarmonicSeries } from './harmonicSeries';
 
 /** A local maximum or minimum. */
 export interface Turn {

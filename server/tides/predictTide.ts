@@ -2,7 +2,7 @@ import type { Station as StationRecord } from '@neaps/tide-database';
 import type { TideEvent, TidesReply } from '~/contract/tides';
 import { roundTo } from '~/lib/math';
 import { containsTime, MINUTE_MS, toIsoInstant, type Interval } from '~/lib/time';
-import { SAMPLE_STEP_MS } from '~/server/harmonics/harmonicSeries';
+import { SAMPLE_STEP_MS } from '~/server/harmonics/daySamples';
 import { listTimes, roundToMinute } from '~/server/util/time';
 import { createReferenceTide } from './referenceTide';
 import { createSubordinateTide } from './subordinateTide';

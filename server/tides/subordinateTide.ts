@@ -1,7 +1,7 @@
 import type { Station as StationRecord } from '@neaps/tide-database';
 import { clamp, interpolateLinear } from '~/lib/math';
 import { MINUTE_MS, type Interval } from '~/lib/time';
-import { SAMPLE_STEP_MS } from '~/server/harmonics/harmonicSeries';
+import { SAMPLE_STEP_MS } from '~/server/harmonics/daySamples';
 import { findSegment, type Shifted } from '~/server/harmonics/subordinate';
 import { removeMinorTurns, type Turn } from '~/server/harmonics/turns';
 import { getStationRecord } from '~/server/station/stationCatalog';

@@ -66,7 +66,7 @@ for (const signal of ['SIGTERM', 'SIGKILL'] as const) {
 }
 
 await test('two healthy copies', async context => {
-  const { first, nginx, providers } = await startCluster(context, { RATE_LIMIT_PER_MINUTE: '5' });
+  const { nginx } = await startCluster(context, { RATE_LIMIT_PER_MINUTE: '5' });
   const url = nginx.origin + buildPath(0);
   const original = await fetch(url);
   const originalBody = await original.text();
@@ -91,15 +91,16 @@ await test('two healthy copies', async context => {
     }
     assert(statuses.includes(429));
   });
+});
 
-  // Sent directly, because nginx would hide a dropped request by retrying it.
-  await context.test('a stopping copy finishes a request in flight', async () => {
-    const respondNormally = providers.forecast.respond;
-    providers.forecast.respond = (response, request) => {
-      void first.stop();
-      setTimeout(() => respondNormally(response, request), 300);
-    };
-    assert.equal((await fetch(`${first.origin}/forecast?lat=10&lon=10`)).status, 200);
-    assert.equal(await first.stop(), 0);
-  });
+// Sent directly, because nginx would hide a dropped request by retrying it.
+await test('a stopping copy finishes a request in flight', async context => {
+  const { first, providers } = await startCluster(context);
+  const respondNormally = providers.forecast.respond;
+  providers.forecast.respond = (response, request) => {
+    void first.stop();
+    setTimeout(() => respondNormally(response, request), 300);
+  };
+  assert.equal((await fetch(`${first.origin}/forecast?lat=10&lon=10`)).status, 200);
+  assert.equal(await first.stop(), 0);
 });

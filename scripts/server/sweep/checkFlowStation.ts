@@ -1,17 +1,22 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { FlowEvent } from '~/contract/flow';
-import { containsTime, HOUR_MS, MINUTE_MS, type Interval } from '~/lib/time';
+import { HOUR_MS, MINUTE_MS, type Interval } from '~/lib/time';
 import { predictFlow, type FlowPrediction } from '~/server/flow/predictFlow';
 import type { CatalogStation } from '~/server/station/stationCatalog';
 import { listTimes } from '~/server/util/time';
-import { getSweepInterval, listAdjacentPairs, listSeamDays, listViolations } from './invariants';
+import {
+  getSweepInterval,
+  listAdjacentPairs,
+  listSeamDays,
+  listViolations,
+  sliceByTime,
+} from './invariants';
 
 /** Both speeds are rounded to 0.01 kn. */
 const SPEED_TOLERANCE_KN = 0.0201;
 
 function sliceFlow({ samples, events }: FlowPrediction, interval: Interval): FlowPrediction {
-  const isInside = ({ time }: { time: string }) => containsTime(interval, Date.parse(time));
-  return { samples: samples.filter(isInside), events: events.filter(isInside) };
+  return { samples: sliceByTime(samples, interval), events: sliceByTime(events, interval) };
 }
 
 export function checkFlowStation({ record }: CatalogStation, year: number): string[] {

@@ -1,13 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { TideEvent } from '~/contract/tides';
 import { getHeightBounds, type TideCurve } from '~/lib/tideCurve';
-import { containsTime, HOUR_MS, type Interval } from '~/lib/time';
-import { SAMPLE_STEP_MS } from '~/server/harmonics/harmonicSeries';
+import { HOUR_MS, type Interval } from '~/lib/time';
+import { SAMPLE_STEP_MS } from '~/server/harmonics/daySamples';
 import type { CatalogStation } from '~/server/station/stationCatalog';
 import { getMeanRangeM } from '~/server/tides/meanRange';
 import { predictTide, type TidePrediction } from '~/server/tides/predictTide';
 import { padInterval } from '~/server/util/time';
-import { getSweepInterval, listAdjacentPairs, listSeamDays, listViolations } from './invariants';
+import {
+  getSweepInterval,
+  listAdjacentPairs,
+  listSeamDays,
+  listViolations,
+  sliceByTime,
+} from './invariants';
 
 /** Both heights are rounded to the centimetre. */
 const HEIGHT_TOLERANCE_M = 0.0201;
@@ -31,7 +37,7 @@ function isOnCurve({ time, type, heightM }: TideEvent, curve: TideCurve): boolea
 function isPartOf(part: TidePrediction, whole: TidePrediction, interval: Interval): boolean {
   const firstIndex = (interval.start - Date.parse(whole.curve.start)) / SAMPLE_STEP_MS;
   const heightsM = whole.curve.heightsM.slice(firstIndex, firstIndex + part.curve.heightsM.length);
-  const events = whole.events.filter(event => containsTime(interval, Date.parse(event.time)));
+  const events = sliceByTime(whole.events, interval);
   return isDeepStrictEqual(part.events, events) && isDeepStrictEqual(part.curve.heightsM, heightsM);
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, type Interval } from '~/lib/time';
+import { DAY_MS, toIsoInstant, type Interval } from '~/lib/time';
 
 /** The year and a week either side, so that both of its seams are inside. */
 export function getSweepInterval(year: number): Interval {
@@ -11,6 +11,15 @@ export function listSeamDays(year: number): Interval[] {
     { start: seam - DAY_MS, end: seam },
     { start: seam, end: seam + DAY_MS },
   ]);
+}
+
+export function sliceByTime<Row extends { time: string }>(
+  rows: readonly Row[],
+  interval: Interval,
+): Row[] {
+  const start = toIsoInstant(interval.start);
+  const end = toIsoInstant(interval.end);
+  return rows.filter(({ time }) => time >= start && time < end);
 }
 
 export function listAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] {

@@ -24,6 +24,7 @@ test.each([
 
 test.each([
   ['a weak stream at New Year', 'noaa/SAB0805'],
+  ['reversals of under two hours', 'noaa/BOS1124'],
   ['a peak at New Year', 'noaa/ACT4261'],
   ['offsets that reorder events, and a ratio of 0', 'noaa/PCT4416'],
 ])('a station with %s holds every invariant over a year', (_, id) => {

@@ -30,6 +30,7 @@ test.each([
   ['a 12 m range', 'ticon/penarth-pen-gbr-cco'],
   ['a double high water', 'ticon/southampton-sou-gbr-da_idh'],
   ['a diurnal tide', 'noaa/8729840'],
+  ['a high water at New Year', 'noaa/9465137'],
   ['offsets that bring its turns close together', 'noaa/TEC4769'],
   ['ratios that put its highs below its lows for days', 'noaa/8664131'],
 ])('a station with %s holds every invariant over a year', (_, id) => {
