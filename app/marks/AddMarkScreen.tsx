@@ -1,5 +1,4 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { showToast } from '~/components/ui';
 import { addMark, createDraftFromPlace, type UnsavedMark } from '~/features/mark';
 import { useServices } from '~/hooks/useServices';
 import type { MarksRoutes } from '../navigation/routes';
@@ -10,7 +9,6 @@ export function AddMarkScreen({ route }: NativeStackScreenProps<MarksRoutes, 'Ad
 
   async function saveMark(mark: UnsavedMark) {
     await addMark(services, mark);
-    showToast({ message: 'Mark added' });
   }
 
   return (
