@@ -16,6 +16,7 @@ export function Sidebar({ navigation, state, isPermanent }: SidebarProps) {
   const insets = useSafeAreaInsets();
   const isVisible = useDrawerStatus() === 'open' || isPermanent;
   const currentSection = state.routeNames[state.index];
+  const sectionShowsWeather = currentSection === 'Marks' || currentSection === 'Planner';
 
   /** Another section opens where it was left; the current one returns to its first screen. */
   function openSection({ name, homeRoute }: (typeof SECTIONS)[number]) {
@@ -63,7 +64,7 @@ export function Sidebar({ navigation, state, isPermanent }: SidebarProps) {
           />
         ))}
       </ScrollView>
-      {isPermanent && <MarkRowList onPress={openMark} />}
+      {isPermanent && <MarkRowList showsNotice={!sectionShowsWeather} onPress={openMark} />}
     </View>
   );
 }

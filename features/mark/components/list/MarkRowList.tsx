@@ -6,8 +6,13 @@ import { useVisibleMarkIds } from '../../hooks/useVisibleMarkIds';
 import { ForecastNotice } from './ForecastNotice';
 import { MarkRow, type MarkRowProps } from './MarkRow';
 
+export interface MarkRowListProps extends Pick<MarkRowProps, 'onPress'> {
+  /** False while the screen beside the list shows the forecast's notice itself. */
+  showsNotice: boolean;
+}
+
 /** Every mark as a compact row, for the tablet's sidebar. */
-export function MarkRowList({ onPress }: Pick<MarkRowProps, 'onPress'>) {
+export function MarkRowList({ showsNotice, onPress }: MarkRowListProps) {
   const marks = useSortedMarks();
   const selectedId = useSelectedMark()?.id;
   const { visibleIds, viewabilityProps } = useVisibleMarkIds();
@@ -31,7 +36,7 @@ export function MarkRowList({ onPress }: Pick<MarkRowProps, 'onPress'>) {
         )}
         {...viewabilityProps}
       />
-      <ForecastNotice notice={notice} className='pb-3' />
+      {showsNotice && <ForecastNotice notice={notice} className='pb-3' />}
     </>
   );
 }
