@@ -18,7 +18,7 @@ export function ScreenHeader({ title, subtitle, leading, children }: ScreenHeade
       className={mergeClasses('min-h-14 flex-row items-center gap-1 px-2 py-1', !leading && 'pl-4')}
     >
       {leading}
-      <View className='flex-1'>
+      <View className='flex-1 py-1.5'>
         <Heading level={1} numberOfLines={2}>
           {title}
         </Heading>
