@@ -1,22 +1,18 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Pressable, View } from 'react-native';
-import { openLink, Text } from '~/components/ui';
+import { Icon, openLink, Text } from '~/components/ui';
 import type { Credit } from '~/contract';
 
 function CreditRow({ text, url }: Credit) {
-  if (url === null) {
-    return (
-      <Text variant='detail' className='py-1'>
-        {text}
-      </Text>
-    );
-  }
+  if (url === null) return <Text className='py-3 text-sm'>{text}</Text>;
   return (
     <Pressable
       role='link'
-      className='min-h-11 justify-center py-1 active:opacity-70'
+      className='min-h-11 flex-row items-center gap-3 py-3 active:opacity-70'
       onPress={() => openLink(url)}
     >
-      <Text className='text-sm text-primary underline'>{text}</Text>
+      <Text className='flex-1 text-sm'>{text}</Text>
+      <Icon as={ExternalLink} size={18} color='primary' />
     </Pressable>
   );
 }
@@ -24,8 +20,10 @@ function CreditRow({ text, url }: Credit) {
 export function CreditList({ credits }: { credits: readonly Credit[] }) {
   return (
     <View>
-      {credits.map(credit => (
-        <CreditRow key={credit.text} {...credit} />
+      {credits.map((credit, index) => (
+        <View key={credit.text} className={index > 0 ? 'border-t border-border' : undefined}>
+          <CreditRow {...credit} />
+        </View>
       ))}
     </View>
   );
