@@ -1,6 +1,7 @@
 import * as ToggleGroup from '@rn-primitives/toggle-group';
 import type { LucideIcon } from 'lucide-react-native';
 import { mergeClasses } from '~/lib/mergeClasses';
+import { BalancedRow } from './balanced-row';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -16,9 +17,10 @@ interface ChoiceItemProps {
   choice: Choice<string>;
   isSelected: boolean;
   role: 'radio' | 'button';
+  isCompact?: boolean;
 }
 
-function ChoiceItem({ choice, isSelected, role }: ChoiceItemProps) {
+function ChoiceItem({ choice, isSelected, role, isCompact }: ChoiceItemProps) {
   return (
     <ToggleGroup.Item
       value={choice.value}
@@ -27,6 +29,7 @@ function ChoiceItem({ choice, isSelected, role }: ChoiceItemProps) {
       className={mergeClasses(
         'min-h-11 min-w-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-xl border px-3 py-1 active:opacity-70',
         isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
+        isCompact && 'flex-1 px-0',
       )}
     >
       {choice.icon && (
@@ -82,16 +85,34 @@ export function ChoiceGroup<Value extends string>({
   );
 }
 
+const MIN_TOUCH_TARGET_WIDTH = 44;
+
+export type MultiChoiceGroupProps<Value extends string> = ChoiceGroupProps<Value, Value[]> & {
+  /** For many choices with short labels, such as weekdays. */
+  isCompact?: boolean;
+};
+
 /** Picks any number of choices, and reports them in the order of `choices`. */
 export function MultiChoiceGroup<Value extends string>({
   label,
   choices,
   value,
   onChange,
-}: ChoiceGroupProps<Value, Value[]>) {
+  isCompact,
+}: MultiChoiceGroupProps<Value>) {
   function handleValueChange(nextValues: string[]) {
     onChange(choices.map(choice => choice.value).filter(item => nextValues.includes(item)));
   }
+
+  const items = choices.map(choice => (
+    <ChoiceItem
+      key={choice.value}
+      role='button'
+      choice={choice}
+      isSelected={value.includes(choice.value)}
+      isCompact={isCompact}
+    />
+  ));
 
   return (
     <ToggleGroup.Root
@@ -101,14 +122,11 @@ export function MultiChoiceGroup<Value extends string>({
       onValueChange={handleValueChange}
       className={GROUP_CLASSES}
     >
-      {choices.map(choice => (
-        <ChoiceItem
-          key={choice.value}
-          role='button'
-          choice={choice}
-          isSelected={value.includes(choice.value)}
-        />
-      ))}
+      {isCompact ? (
+        <BalancedRow items={items} minItemWidth={MIN_TOUCH_TARGET_WIDTH} gap={2} />
+      ) : (
+        items
+      )}
     </ToggleGroup.Root>
   );
 }

@@ -1,4 +1,5 @@
 export * from './badge';
+export * from './balanced-row';
 export * from './banner';
 export * from './button';
 export * from './card';
@@ -24,5 +25,6 @@ export * from './stat';
 export * from './stepper';
 export * from './switch-row';
 export * from './text';
+export * from './text-column';
 export * from './theme-scope';
 export * from './toast';

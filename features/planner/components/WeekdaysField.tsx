@@ -17,6 +17,7 @@ export function WeekdaysField({ control }: { control: Control<WindowDraft> }) {
   return (
     <FieldFrame label={LABEL} error={fieldState.error?.message}>
       <MultiChoiceGroup
+        isCompact
         label={LABEL}
         choices={choices}
         value={field.value.map(String)}
