@@ -11,6 +11,7 @@ export * from './heading';
 export * from './icon-button';
 export * from './icon';
 export * from './input';
+export * from './legend-row';
 export * from './list-row';
 export * from './open-link';
 export * from './progress-bar';

@@ -1,3 +1,4 @@
+export * from './components/ComfortLimits';
 export * from './components/ComfortSection';
 export * from './components/Disclaimer';
 export * from './components/DisplaySection';
