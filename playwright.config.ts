@@ -1,9 +1,12 @@
 import { defineConfig } from '@playwright/test';
-import { APP_PORT, APP_URL, BACKEND_PORT, BACKEND_URL } from './e2e/support/addresses';
+import {
+  APP_PORT,
+  APP_URL,
+  BACKEND_PORT,
+  BACKEND_URL,
+  REUSES_SERVERS,
+} from './e2e/support/addresses';
 import { CHROMIUM_OPTIONS, PHONE_IN_LONDON } from './e2e/support/browser';
-
-/** With E2E_REUSE_SERVERS=1, the tests use whatever is already listening on the two ports. */
-const reuseExistingServer = process.env.E2E_REUSE_SERVERS === '1';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -19,14 +22,14 @@ export default defineConfig({
       command: 'node --import tsx dev/server/main.ts',
       env: { PORT: BACKEND_PORT },
       url: `${BACKEND_URL}/health`,
-      reuseExistingServer,
+      reuseExistingServer: REUSES_SERVERS,
     },
     {
       command: 'npm run -s build:preview && node --import tsx dev/servePreview.ts',
       env: { APP_PORT },
       url: APP_URL,
       timeout: 600_000,
-      reuseExistingServer,
+      reuseExistingServer: REUSES_SERVERS,
     },
   ],
 });

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeScope } from '~/components/ui';
 import { useSetting } from '~/features/settings';
@@ -10,7 +10,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const { device } = useServices();
   const preference = useSetting('theme');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = preference === 'system' ? systemScheme : preference;
+  const scheme = useDeferredValue(preference === 'system' ? systemScheme : preference);
 
   useEffect(() => device.setColorScheme(preference), [device, preference]);
 

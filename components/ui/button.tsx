@@ -1,8 +1,9 @@
 import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
+import { ActivityIndicator, type PressableProps } from 'react-native';
 import { useTheme } from '~/hooks/useTheme';
 import { mergeClasses } from '~/lib/mergeClasses';
+import { ActionPressable } from './action-pressable';
 import type { ColorRole } from '~/lib/theme/palette';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -55,7 +56,7 @@ export function Button({
 }: ButtonProps) {
   const color = useTheme().palette[CONTENT_COLORS[variant]];
   return (
-    <Pressable
+    <ActionPressable
       role='button'
       aria-busy={isBusy}
       disabled={isBusy || disabled}
@@ -76,6 +77,6 @@ export function Button({
       >
         {label}
       </Text>
-    </Pressable>
+    </ActionPressable>
   );
 }

@@ -1,5 +1,6 @@
-import { Pressable, View, type PressableProps, type ViewProps } from 'react-native';
+import { View, type PressableProps, type ViewProps } from 'react-native';
 import { mergeClasses } from '~/lib/mergeClasses';
+import { ActionPressable } from './action-pressable';
 
 const CARD_CLASSES = 'rounded-2xl border border-border bg-card p-4';
 
@@ -9,7 +10,7 @@ export function Card({ className, ...props }: ViewProps) {
 
 export function PressableCard({ className, ...props }: PressableProps) {
   return (
-    <Pressable
+    <ActionPressable
       role='button'
       className={mergeClasses(CARD_CLASSES, 'active:bg-muted', className)}
       {...props}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable, type PressableProps } from 'react-native';
+import { type PressableProps } from 'react-native';
 import { mergeClasses } from '~/lib/mergeClasses';
+import { ActionPressable } from './action-pressable';
 import { Icon, type IconProps } from './icon';
 
 export interface IconButtonProps
@@ -21,7 +22,7 @@ export function IconButton({
   ...props
 }: IconButtonProps) {
   return (
-    <Pressable
+    <ActionPressable
       role='button'
       aria-label={label}
       className={mergeClasses(
@@ -33,6 +34,6 @@ export function IconButton({
       {...props}
     >
       <Icon as={icon} color={color} isFilled={isFilled} size={isOutlined ? 20 : 22} />
-    </Pressable>
+    </ActionPressable>
   );
 }

@@ -1,3 +1,4 @@
+export * from './action-pressable';
 export * from './badge';
 export * from './balanced-row';
 export * from './banner';

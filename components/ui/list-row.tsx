@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 import { mergeClasses } from '~/lib/mergeClasses';
+import { ActionPressable } from './action-pressable';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -25,7 +26,7 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   return (
-    <Pressable
+    <ActionPressable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       className={mergeClasses(
@@ -42,6 +43,6 @@ export function ListRow({
       </View>
       {trailing}
       {isSelected && <Icon as={Check} color='primary' />}
-    </Pressable>
+    </ActionPressable>
   );
 }

@@ -2,6 +2,7 @@ import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { mergeClasses } from '~/lib/mergeClasses';
+import { DeferredContent } from './deferred-content';
 
 export interface ScreenProps {
   header?: ReactNode;
@@ -26,7 +27,9 @@ export function Screen({ header, children, footer }: ScreenProps) {
         style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
       >
         {header}
-        <View className='flex-1'>{children}</View>
+        <View className='flex-1'>
+          <DeferredContent>{children}</DeferredContent>
+        </View>
         {footer && (
           <View className='w-full max-w-2xl gap-2 self-center px-4 pb-4 pt-2'>{footer}</View>
         )}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useClockValue } from '~/hooks/useNow';
 import { useServices } from '~/hooks/useServices';
 import { createFormatter } from '~/lib/format';
@@ -15,5 +15,5 @@ export function FormatterProvider({ children }: { children: ReactNode }) {
     () => createFormatter({ units, windUnit, uses24HourClock }),
     [units, windUnit, uses24HourClock],
   );
-  return <FormatterContext value={formatter}>{children}</FormatterContext>;
+  return <FormatterContext value={useDeferredValue(formatter)}>{children}</FormatterContext>;
 }

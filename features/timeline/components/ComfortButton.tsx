@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
-import { Badge, Sheet, Text } from '~/components/ui';
+import { View } from 'react-native';
+import { ActionPressable, Badge, Sheet, Text } from '~/components/ui';
 import { ComfortBadge, explainComfort, explainWindAgainstTide } from '~/features/conditions';
 import type { Reading } from '../hooks/useReading';
 
@@ -14,14 +14,14 @@ export function ComfortButton({ reading }: { reading: Reading }) {
   const badge = <ComfortBadge rating={comfort.rating} windAgainstTide={windAgainstTide} />;
   return (
     <>
-      <Pressable
+      <ActionPressable
         role='button'
         accessibilityHint='Explains this rating'
         className='min-h-11 max-w-full justify-center active:opacity-70'
         onPress={() => setIsExplaining(true)}
       >
         {badge}
-      </Pressable>
+      </ActionPressable>
       {isExplaining && (
         <Sheet title={description.title} onClose={() => setIsExplaining(false)}>
           <View className='items-start'>{badge}</View>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Pressable } from 'react-native';
-import { Heading, Sheet, Text } from '~/components/ui';
+import { ActionPressable, Heading, Sheet, Text } from '~/components/ui';
 import { CreditList, listCredits, type Replies } from '~/features/forecast';
 import { Disclaimer } from '~/features/settings';
 import { useNow } from '~/hooks/useNow';
@@ -17,7 +16,7 @@ export function SourcesButton({ replies }: { replies: Partial<Replies> }) {
   ];
   return (
     <>
-      <Pressable
+      <ActionPressable
         role='button'
         className='min-h-11 justify-center active:opacity-60'
         onPress={() => setIsOpen(true)}
@@ -29,7 +28,7 @@ export function SourcesButton({ replies }: { replies: Partial<Replies> }) {
             Marine forecast and sources
           </Text>
         </Text>
-      </Pressable>
+      </ActionPressable>
       {isOpen && (
         <Sheet title='Before you go' onClose={() => setIsOpen(false)}>
           <Disclaimer country={(tides ?? sunMoon ?? forecast)?.zone.country} />

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
-import { Icon, Text } from '~/components/ui';
+import { View } from 'react-native';
+import { ActionPressable, Icon, Text } from '~/components/ui';
 import { describeStations, type Replies } from '~/features/forecast';
 import type { Mark } from '~/features/mark';
 import { useFormatter } from '~/features/settings';
@@ -19,7 +19,7 @@ export function StationButton({ mark, replies }: StationButtonProps) {
   return (
     <>
       {/* The touch target reaches up behind the title. */}
-      <Pressable
+      <ActionPressable
         role='button'
         accessibilityHint='Opens the station picker'
         className='-mt-7 max-w-full flex-row items-center gap-1 self-start pt-7 active:opacity-60'
@@ -33,7 +33,7 @@ export function StationButton({ mark, replies }: StationButtonProps) {
           ))}
         </View>
         <Icon as={ChevronDown} size={14} color='muted-foreground' />
-      </Pressable>
+      </ActionPressable>
       {isPickerOpen && (
         <StationSheet mark={mark} replies={replies} onClose={() => setIsPickerOpen(false)} />
       )}

@@ -77,7 +77,8 @@ export interface CurveShape {
 /** A horizontal gradient that blends from the stops' `top` colours down to their `bottom` ones. */
 export interface GradientShape extends Box {
   kind: 'gradient';
-  stops: { offset: number; top: Color; bottom: Color }[];
+  /** At least two, evenly spaced from the left edge to the right. */
+  stops: { top: Color; bottom: Color }[];
 }
 
 /** Shapes drawn relative to the box's corner, and clipped to it. */

@@ -40,9 +40,7 @@ function createDaySky({ conditions, layout, palette, getX }: LayerContext, day: 
   const stops: GradientShape['stops'] = [];
   for (let time = day.start; time <= day.end; time += SAMPLE_STEP_MS) {
     const altitudeDeg = findSunAltitudeDeg(conditions.skyDays, time);
-    if (altitudeDeg === null) continue;
-    const { top, bottom } = getSkyColors(altitudeDeg);
-    stops.push({ offset: (time - day.start) / (day.end - day.start), top, bottom });
+    stops.push(getSkyColors(altitudeDeg ?? day.sky.minSunAltitudeDeg));
   }
   return { kind: 'gradient', ...box, stops };
 }

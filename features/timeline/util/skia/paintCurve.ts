@@ -1,6 +1,5 @@
-import { Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { Skia, TileMode, type SkCanvas } from '@shopify/react-native-skia';
 import type { CurveShape } from '../../model/shape';
-import { createLinearShader } from './paintGradient';
 import { drawWithShader, drawWithStroke } from './paints';
 
 export function paintCurve(canvas: SkCanvas, { points, stroke, area }: CurveShape): void {
@@ -22,7 +21,13 @@ export function paintCurve(canvas: SkCanvas, { points, stroke, area }: CurveShap
     builder.lineTo(previous.x, area.bottom);
     builder.lineTo(first.x, area.bottom);
     const outline = builder.build();
-    const shader = createLinearShader({ x: 0, y: area.top }, { x: 0, y: area.bottom }, area.colors);
+    const shader = Skia.Shader.MakeLinearGradient(
+      { x: 0, y: area.top },
+      { x: 0, y: area.bottom },
+      area.colors.map(color => Skia.Color(color)),
+      null,
+      TileMode.Clamp,
+    );
     drawWithShader(shader, paint => canvas.drawPath(outline, paint));
     outline.dispose();
   }

@@ -1,60 +1,56 @@
 import {
-  BlendMode,
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
   Skia,
   TileMode,
   type SkCanvas,
-  type SkShader,
 } from '@shopify/react-native-skia';
-import type { Color, GradientShape, Point } from '../../model/shape';
+import { parseHexColor } from '~/lib/theme/mixColors';
+import type { GradientShape } from '../../model/shape';
 import { drawWithShader } from './paints';
-
-const FADE_IN = ['#00000000', '#000000FF'];
 
 /** The bottom colours are fully in by this share of the height, about where the sea begins. */
 const HORIZON_SHARE = 0.75;
 
-export function createLinearShader(
-  from: Point,
-  to: Point,
-  colors: Color[],
-  offsets: number[] | null = null,
-): SkShader {
-  return Skia.Shader.MakeLinearGradient(
-    from,
-    to,
-    colors.map(color => Skia.Color(color)),
-    offsets,
-    TileMode.Clamp,
-  );
-}
+const BYTES_PER_PIXEL = 4;
+const OPAQUE = 255;
 
+/**
+ * Stretches an image of two rows of pixels over the box. Linear filtering then blends both ways
+ * with one simple GPU program, where gradients would compile one for each number of stops.
+ */
 export function paintGradient(
   canvas: SkCanvas,
   { x, y, width, height, stops }: GradientShape,
 ): void {
-  // A stop inside a stretch of one colour changes nothing, and each stop costs the GPU time.
-  const keyStops = stops.filter(
-    ({ top }, index) => top !== stops[index - 1]?.top || top !== stops[index + 1]?.top,
+  const colors = [...stops.map(stop => stop.top), ...stops.map(stop => stop.bottom)];
+  const pixels = Skia.Data.fromBytes(
+    Uint8Array.from(colors.flatMap(color => [...parseHexColor(color), OPAQUE])),
   );
-  const offsets = keyStops.map(stop => stop.offset);
-  const rect = { x, y, width, height };
+  const imageInfo = {
+    width: stops.length,
+    height: 2,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Opaque,
+  };
+  const image = Skia.Image.MakeImage(imageInfo, pixels, stops.length * BYTES_PER_PIXEL);
+  if (!image) throw new Error(`Cannot make a gradient image from ${stops.length} stops`);
 
-  function createEdgeShader(edge: 'top' | 'bottom'): SkShader {
-    return createLinearShader(
-      { x, y },
-      { x: x + width, y },
-      keyStops.map(stop => stop[edge]),
-      offsets,
-    );
-  }
+  // The first and last pixels' centres land on the box's edges.
+  const matrix = Skia.Matrix();
+  matrix.translate(x, y);
+  matrix.scale(width / (stops.length - 1), height * HORIZON_SHARE);
+  matrix.translate(-0.5, -0.5);
 
-  drawWithShader(createEdgeShader('top'), paint => canvas.drawRect(rect, paint));
-
-  const bottomShader = createEdgeShader('bottom');
-  const fadeShader = createLinearShader({ x, y }, { x, y: y + height * HORIZON_SHARE }, FADE_IN);
-  drawWithShader(Skia.Shader.MakeBlend(BlendMode.DstIn, bottomShader, fadeShader), paint =>
-    canvas.drawRect(rect, paint),
+  const shader = image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.None,
+    matrix,
   );
-  bottomShader.dispose();
-  fadeShader.dispose();
+  drawWithShader(shader, paint => canvas.drawRect({ x, y, width, height }, paint));
+  image.dispose();
 }
