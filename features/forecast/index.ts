@@ -18,3 +18,4 @@ export * from './util/describeStation';
 export * from './util/listCredits';
 export { usesFlowSlacks, usesTides } from './util/stationRules';
 export * from './components/OutageBanner';
+export * from './components/TideTurnRow';

@@ -1,7 +1,7 @@
 import { FlatList, View } from 'react-native';
 import { Card, Heading, Sheet, Text } from '~/components/ui';
 import { describeTideSize, type MarkDay } from '~/features/conditions';
-import type { SiteConditions } from '~/features/forecast';
+import { TideTurnRow, type SiteConditions } from '~/features/forecast';
 import { useFormatter } from '~/features/settings';
 import { formatDay } from '~/lib/format';
 import type { TimeZone } from '~/lib/timeZone';
@@ -12,23 +12,14 @@ function TideDayCard({ day, zone }: { day: MarkDay; zone: TimeZone }) {
   const { height, formatTime } = useFormatter();
   const size = describeTideSize(day);
   return (
-    <Card className='gap-2 py-3'>
+    <Card accessible className='gap-2 py-3'>
       <View className='flex-row flex-wrap items-baseline justify-between gap-x-3'>
         <Heading level={3}>{formatDay(day.day, 'short')}</Heading>
         <Text variant='detail'>
           {size === null ? 'No tides saved' : `${size} · range ${height.format(day.tideRangeM)}`}
         </Text>
       </View>
-      <View className='flex-row flex-wrap gap-y-2'>
-        {day.turns.map(turn => (
-          <View key={turn.time} accessible className='min-w-[25%] pr-1'>
-            <Text variant='strong'>{formatTime(turn.time, zone)}</Text>
-            <Text variant='caption'>
-              {turn.type} {height.format(turn.heightM)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <TideTurnRow turns={day.turns} zone={zone} />
       {day.flowSlacks.length > 0 && (
         <Text variant='detail'>
           Slack {day.flowSlacks.map(time => formatTime(time, zone)).join(', ')}

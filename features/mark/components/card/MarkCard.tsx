@@ -45,7 +45,7 @@ export const MarkCard = memo(function MarkCard({
       >
         <View className='gap-0.5'>
           <View className='flex-row flex-wrap items-start gap-x-2 pr-8'>
-            <Text className='grow basis-1/2 font-bold text-lg'>{mark.name}</Text>
+            <Text className='max-w-full grow font-bold text-lg'>{mark.name}</Text>
             {summary.conditions && <CurrentComfort conditions={summary.conditions} />}
           </View>
           <View className='flex-row items-center gap-1.5'>

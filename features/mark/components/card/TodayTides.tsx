@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Skeleton, Text } from '~/components/ui';
-import { MAX_DEFAULT_TIDE_DISTANCE_KM } from '~/features/forecast';
+import { MAX_DEFAULT_TIDE_DISTANCE_KM, TideTurnRow } from '~/features/forecast';
 import { useFormatter } from '~/features/settings';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import type { MarkSummary } from '../../model/markSummary';
@@ -52,16 +52,7 @@ export function TodayTides({ summary }: { summary: MarkSummary }) {
           Very little tide here
         </Text>
       ) : (
-        <View className='min-h-10 flex-row flex-wrap gap-y-1'>
-          {day.turns.map(turn => (
-            <View key={turn.time} className='min-w-[24%] grow pr-1'>
-              <Text variant='strong'>{formatter.formatTime(turn.time, conditions.zone)}</Text>
-              <Text variant='caption'>
-                {turn.type} {formatter.height.format(turn.heightM)}
-              </Text>
-            </View>
-          ))}
-        </View>
+        <TideTurnRow turns={day.turns} zone={conditions.zone} />
       )}
       <MarkClockNote zone={conditions.zone} />
     </>
