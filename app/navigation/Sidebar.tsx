@@ -12,6 +12,9 @@ export interface SidebarProps extends DrawerContentComponentProps {
   isPermanent: boolean;
 }
 
+/** Any larger, and the app's name is wider than the sidebar. */
+const MAX_WORDMARK_SCALE = 1.4;
+
 export function Sidebar({ navigation, state, isPermanent }: SidebarProps) {
   const insets = useSafeAreaInsets();
   const isVisible = useDrawerStatus() === 'open' || isPermanent;
@@ -51,7 +54,9 @@ export function Sidebar({ navigation, state, isPermanent }: SidebarProps) {
       >
         <View className='mb-2 flex-row items-center gap-3 px-2'>
           <Icon as={Waves} color='primary' size={28} />
-          <Text className='shrink font-bold text-2xl'>Youngflood</Text>
+          <Text maxFontSizeMultiplier={MAX_WORDMARK_SCALE} className='shrink font-bold text-2xl'>
+            Youngflood
+          </Text>
         </View>
         {!isPermanent && <SelectedMarkButton className='mb-3' />}
         {SECTIONS.map(section => (

@@ -1,5 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
-import { PressableCard, Skeleton, Text } from '~/components/ui';
+import { View } from 'react-native';
+import { PressableCard, Skeleton, Text, TextColumn } from '~/components/ui';
 import { useFormatter } from '~/features/settings';
 import { formatCount } from '~/lib/text';
 import type { MarkComparison } from '../model/comparison';
@@ -30,7 +30,6 @@ export interface ComparisonCardProps {
 export function ComparisonCard({ comparison, onOpenSession }: ComparisonCardProps) {
   const { mark, distanceKm, hours, isLoading, plannerDay, replies, zone } = comparison;
   const { formatDistance } = useFormatter();
-  const { fontScale } = useWindowDimensions();
   const hasData = zone !== null && plannerDay !== null;
 
   function openSession() {
@@ -50,12 +49,12 @@ export function ComparisonCard({ comparison, onOpenSession }: ComparisonCardProp
           fraction={plannerDay?.fraction ?? 0}
           size={RING_SIZE}
         />
-        <View className='max-w-full grow' style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
+        <TextColumn minWidth={MIN_NAME_WIDTH}>
           <Text variant='strong'>{mark.name}</Text>
           <Text variant='detail'>
             {joinDetails([describeFill(comparison), distanceKm > 0 && formatDistance(distanceKm)])}
           </Text>
-        </View>
+        </TextColumn>
         <WorstComfortBadge hours={hours} />
       </View>
       {isLoading && <Skeleton className='h-24' />}

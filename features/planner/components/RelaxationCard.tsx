@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Button, Card, Heading, Text } from '~/components/ui';
+import { Button, Card, Heading, Text, TextColumn } from '~/components/ui';
 import { formatCount } from '~/lib/text';
 import { applyPrefs } from '../api/applyPrefs';
 import { CRITERION_LABELS, type Criterion } from '../model/plannerPrefs';
@@ -21,9 +21,11 @@ export function RelaxationCard({ plan, onEditCriterion }: RelaxationCardProps) {
       <Heading className='text-base'>{describeCause(plan, prefs)}</Heading>
       {plan.relaxations.map(relaxation => (
         <View key={relaxation.criteria.join()} className='flex-row flex-wrap items-center gap-2'>
-          <Text className='max-w-full grow basis-32 text-sm'>
-            {`With ${describeRelaxation(relaxation)}, ${formatCount(relaxation.matchCount, 'day')} would match.`}
-          </Text>
+          <TextColumn minWidth={128}>
+            <Text className='text-sm'>
+              {`With ${describeRelaxation(relaxation)}, ${formatCount(relaxation.matchCount, 'day')} would match.`}
+            </Text>
+          </TextColumn>
           <Button
             size='compact'
             label={`Allow ${describeRelaxation(relaxation)}`}

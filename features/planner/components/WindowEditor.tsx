@@ -1,7 +1,7 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { TimeField } from '~/components/form';
-import { Button } from '~/components/ui';
+import { Button, TextColumn } from '~/components/ui';
 import { useFormatter } from '~/features/settings';
 import { WINDOW_PRESETS, type WindowDraft } from '../model/fishingWindow';
 import { WeekdaysField } from './WeekdaysField';
@@ -25,10 +25,10 @@ export function WindowEditor({ form: { control, reset } }: { form: UseFormReturn
       </View>
       <WeekdaysField control={control} />
       <View className='flex-row flex-wrap gap-3'>
-        <View className='shrink grow basis-32'>
+        <TextColumn minWidth={120}>
           <TimeField control={control} name='start' label='From' formatClock={formatClock} />
-        </View>
-        <View className='shrink grow basis-32'>
+        </TextColumn>
+        <TextColumn minWidth={120}>
           <TimeField
             control={control}
             name='end'
@@ -36,7 +36,7 @@ export function WindowEditor({ form: { control, reset } }: { form: UseFormReturn
             hint={end <= start ? 'The next day' : undefined}
             formatClock={formatClock}
           />
-        </View>
+        </TextColumn>
       </View>
     </View>
   );

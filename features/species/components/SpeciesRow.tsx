@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon, PressableCard, Text } from '~/components/ui';
+import { Icon, PressableCard, Text, TextColumn } from '~/components/ui';
 import { mergeClasses } from '~/lib/mergeClasses';
 import type { SpeciesItem } from '../model/guideList';
 import { SHORT_SEASON_LABELS } from '../model/labels';
@@ -41,7 +41,7 @@ export const SpeciesRow = memo(function SpeciesRow({
     >
       <SpeciesSilhouette form={species.form} className='w-[64px]' />
       <View className='flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1'>
-        <View className='max-w-full grow basis-28'>
+        <TextColumn minWidth={112}>
           <View className='flex-row items-center gap-1.5'>
             <Text variant='strong' className='shrink leading-5'>
               {species.commonName}
@@ -56,7 +56,7 @@ export const SpeciesRow = memo(function SpeciesRow({
               {capitalizeName(otherName)}
             </Text>
           )}
-        </View>
+        </TextColumn>
         {state && <SeasonBadge state={state} />}
       </View>
     </PressableCard>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { TextColumn } from '~/components/ui';
 import { useReading } from '../hooks/useReading';
 import { ComfortButton } from './ComfortButton';
 import { HourSlider } from './HourSlider';
@@ -17,7 +18,9 @@ export function CompactReadout({
       aria-label='Read-out'
       className='min-h-11 flex-row flex-wrap items-center px-4'
     >
-      <HourSlider store={store} reading={reading} className='min-w-32 flex-1' />
+      <TextColumn minWidth={112}>
+        <HourSlider store={store} reading={reading} />
+      </TextColumn>
       <ComfortButton reading={reading} />
     </View>
   );

@@ -9,13 +9,12 @@ import { getDaysInterval } from '../util/findHour';
 export interface HourSliderProps {
   store: ReadingStore;
   reading: Reading;
-  className?: string;
 }
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Names the hour. To a screen reader it is the timeline: an adjustable control that reads each hour. */
-export function HourSlider({ store, reading, className }: HourSliderProps) {
+export function HourSlider({ store, reading }: HourSliderProps) {
   const { hour, description } = reading;
   const interval = getDaysInterval(reading.conditions.days);
 
@@ -36,7 +35,6 @@ export function HourSlider({ store, reading, className }: HourSliderProps) {
       aria-valuetext={describeHourAloud(reading, description)}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={handleAction}
-      className={className}
     >
       <Text variant='figure'>{description.title}</Text>
       <Text variant='caption'>{description.subtitle}</Text>

@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { Card, Stat, Text } from '~/components/ui';
+import { Card, Stat, Text, TextColumn } from '~/components/ui';
 import type { SiteConditions } from '~/features/forecast';
 import type { CompassPoint } from '~/lib/geo';
 import { useReading } from '../hooks/useReading';
@@ -50,11 +50,12 @@ export function ReadoutCard({ conditions, store, facing, availableWidth }: Reado
   return (
     <Card role='region' aria-label='Read-out' className='mx-3 gap-1 px-3 pb-2.5 pt-1'>
       <View className='min-h-11 flex-row flex-wrap items-center justify-between'>
-        <HourSlider
-          store={store}
-          reading={reading}
-          className={isSingleRow ? 'w-36' : 'min-w-28 flex-1'}
-        />
+        <TextColumn
+          minWidth={isSingleRow ? 144 : 112}
+          className={isSingleRow ? 'grow-0' : undefined}
+        >
+          <HourSlider store={store} reading={reading} />
+        </TextColumn>
         {isSingleRow && statGrid}
         <View className={isSingleRow ? 'w-40 items-end' : 'max-w-full'}>
           <ComfortButton reading={reading} />

@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '~/components/ui';
+import { Button, IconButton, TextColumn } from '~/components/ui';
 import type { Replies, SiteConditions } from '~/features/forecast';
 import { LegendSheet } from './LegendSheet';
 import { MoreDaysButton } from './MoreDaysButton';
@@ -40,7 +40,7 @@ export function TimelineToolbar({
   return (
     <View className='px-3'>
       <View className='flex-row flex-wrap items-start justify-end gap-1.5'>
-        <View className='min-w-40 flex-1 items-start'>{speciesChip}</View>
+        <TextColumn minWidth={160}>{speciesChip}</TextColumn>
         <View className='flex-row gap-1.5'>
           <Button variant='outline' size='compact' label='Now' onPress={onNowPress} />
           {tideStation && (

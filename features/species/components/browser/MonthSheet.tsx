@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { ListRow, Sheet } from '~/components/ui';
+import { ListRow, Sheet, TextColumn } from '~/components/ui';
 import type { Month } from '../../model/season';
 import { MONTHS } from '../../util/calendar';
 import { formatMonth } from '../../util/formatMonths';
@@ -16,14 +16,15 @@ export function MonthSheet({ selectedMonth, currentMonth, onSelect, onClose }: M
     <Sheet title='Choose a month' onClose={onClose}>
       <View role='radiogroup' aria-label='Month' className='flex-row flex-wrap gap-1'>
         {MONTHS.map(month => (
-          <ListRow
-            key={month}
-            title={formatMonth(month, 'long')}
-            description={month === currentMonth ? 'This month' : undefined}
-            isSelected={month === selectedMonth}
-            className='min-h-[60px] grow basis-32'
-            onPress={() => onSelect(month)}
-          />
+          <TextColumn key={month} minWidth={128}>
+            <ListRow
+              title={formatMonth(month, 'long')}
+              description={month === currentMonth ? 'This month' : undefined}
+              isSelected={month === selectedMonth}
+              className='min-h-[60px]'
+              onPress={() => onSelect(month)}
+            />
+          </TextColumn>
         ))}
       </View>
     </Sheet>

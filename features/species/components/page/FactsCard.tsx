@@ -1,4 +1,4 @@
-import { Card, Stat } from '~/components/ui';
+import { Card, Stat, TextColumn } from '~/components/ui';
 import { useTierLimits } from '~/features/plus';
 import { useFormatter } from '~/features/settings';
 import type { GuideLocation } from '../../model/guideLocation';
@@ -13,19 +13,24 @@ interface FactsCardProps {
   location: GuideLocation;
 }
 
-const STAT_CLASSES = 'max-w-40 grow';
+const MIN_FACT_WIDTH = 96;
 
 export function FactsCard({ species, season, location }: FactsCardProps) {
   const formatter = useFormatter();
   const { hasAllMonths } = useTierLimits();
   const hasLocation = location.area !== null || location.markName !== null;
+  const facts = [
+    ...(hasLocation ? [getSeasonFact(season, location, hasAllMonths)] : []),
+    getSizeFact(species, formatter),
+    getPrimeFact(season ? season.prime : species.prime),
+  ];
   return (
-    <Card className='flex-row flex-wrap gap-x-4 gap-y-3'>
-      {hasLocation && (
-        <Stat {...getSeasonFact(season, location, hasAllMonths)} className={STAT_CLASSES} />
-      )}
-      <Stat {...getSizeFact(species, formatter)} className={STAT_CLASSES} />
-      <Stat {...getPrimeFact(season ? season.prime : species.prime)} className={STAT_CLASSES} />
+    <Card className='flex-row flex-wrap gap-3'>
+      {facts.map(fact => (
+        <TextColumn key={fact.label} minWidth={MIN_FACT_WIDTH}>
+          <Stat {...fact} />
+        </TextColumn>
+      ))}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Card, Heading, Text } from '~/components/ui';
+import { Card, Heading, Text, TextColumn } from '~/components/ui';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../model/language';
 import type { Species } from '../../model/species';
 import { capitalizeName } from '../../util/names';
@@ -15,9 +15,11 @@ export function OtherNamesCard({ names }: Pick<Species, 'names'>) {
           <Text variant='detail' className='min-w-24'>
             {LANGUAGE_NAMES[language]}
           </Text>
-          <Text selectable className='max-w-full grow basis-32 text-left text-sm'>
-            {names[language]?.map(capitalizeName).join(', ')}
-          </Text>
+          <TextColumn minWidth={128}>
+            <Text selectable className='text-left text-sm'>
+              {names[language]?.map(capitalizeName).join(', ')}
+            </Text>
+          </TextColumn>
         </View>
       ))}
     </Card>
