@@ -22,7 +22,7 @@ export function SearchBox({ label, ...props }: SearchBoxProps) {
         autoCapitalize='none'
         autoCorrect={false}
         enterKeyHint='search'
-        className='px-11'
+        className={props.value === '' ? 'pl-11' : 'px-11'}
         {...props}
       />
       <View className='pointer-events-none absolute left-3.5'>

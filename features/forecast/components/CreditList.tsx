@@ -4,14 +4,21 @@ import { Icon, openLink, Text } from '~/components/ui';
 import type { Credit } from '~/contract';
 
 function CreditRow({ text, url }: Credit) {
-  if (url === null) return <Text className='py-3 text-sm'>{text}</Text>;
+  if (url === null)
+    return (
+      <Text variant='detail' className='py-3'>
+        {text}
+      </Text>
+    );
   return (
     <Pressable
       role='link'
       className='min-h-11 flex-row items-center gap-3 py-3 active:opacity-70'
       onPress={() => openLink(url)}
     >
-      <Text className='flex-1 text-sm'>{text}</Text>
+      <View className='flex-1'>
+        <Text variant='detail'>{text}</Text>
+      </View>
       <Icon as={ExternalLink} size={18} color='primary' />
     </Pressable>
   );

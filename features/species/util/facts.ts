@@ -9,6 +9,9 @@ import { formatMonth, summarizeSeason } from './formatMonths';
 import { formatRoughRange } from './measures';
 import { describePrime } from './prime';
 
+/** A longer name would push its figure out of line with the others. */
+const MAX_LABEL_NAME_LENGTH = 9;
+
 export interface Fact {
   label: string;
   value: string;
@@ -32,7 +35,8 @@ export function getSeasonFact(
   { area, markName, currentMonth }: GuideLocation,
   hasAllMonths: boolean,
 ): Fact {
-  const label = markName === null ? 'Here now' : `At ${markName} now`;
+  const fitsLabel = markName !== null && markName.length <= MAX_LABEL_NAME_LENGTH;
+  const label = fitsLabel ? `At ${markName} now` : 'Here now';
   if (!area) return { label, value: 'Not covered here' };
   if (!season) return { label, value: 'Not listed', detail: 'in this area' };
   return {
