@@ -20,5 +20,7 @@ export function classifyTideSize(rangeM: number, meanRangeM: number): TideSize |
 /** `null` when the day has no tide data. */
 export function describeTideSize({ tideSize, tideRangeM }: MarkDay): string | null {
   if (tideRangeM === null) return null;
+  // Beside other words, "Mid" alone does not say what it measures.
+  if (tideSize === 'mid') return `${TIDE_SIZE_LABELS.mid} tides`;
   return tideSize ? TIDE_SIZE_LABELS[tideSize] : 'Very little tide here';
 }
