@@ -54,7 +54,8 @@ export function ComfortStrip({ day, isOnPrimary }: ComfortStripProps) {
   const windAgainstTide = getWorstWindAgainstTide(day.hours);
   return (
     <>
-      <View className='h-3 flex-row items-center gap-0.5'>
+      {/* Its own ground keeps the bars readable on the selected chip. */}
+      <View className='h-3.5 flex-row items-center gap-px rounded bg-card px-[3px]'>
         {listQuarters(day).map(({ name, rating }) => (
           <View
             key={name}
