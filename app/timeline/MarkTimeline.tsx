@@ -31,10 +31,13 @@ export interface MarkTimelineProps {
   onLeaveSession: () => void;
 }
 
+/** In a narrower header the stations would take several lines that never scroll away. */
+const MIN_WIDTH_FOR_HEADER_STATIONS = 350;
+
 export function MarkTimeline({ mark, session, onLeaveSession }: MarkTimelineProps) {
   const navigation = useRootNavigation();
   const openUpgrade = useOpenUpgrade();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const [isFullScreen, setIsFullScreen] = useFullScreen();
   const forecast = useTimelineForecast(mark, session?.day);
   const { conditions, today } = forecast;
@@ -57,6 +60,7 @@ export function MarkTimeline({ mark, session, onLeaveSession }: MarkTimelineProp
     navigation.navigate('Share', { markId: mark.id, day: day.day, plannedDay: session?.day });
   }
 
+  const hasHeaderStations = !conditions || width / fontScale >= MIN_WIDTH_FOR_HEADER_STATIONS;
   const isLandscape = width > height;
   const compactReadout = isFullScreen && conditions && (
     <CompactReadout conditions={conditions} store={store} facing={mark.facing} />
@@ -65,7 +69,10 @@ export function MarkTimeline({ mark, session, onLeaveSession }: MarkTimelineProp
   const header = (
     <ScreenHeader
       title={mark.name}
-      subtitle={<StationButton mark={mark} replies={forecast.replies} />}
+      maxTitleLines={1}
+      subtitle={
+        hasHeaderStations && <StationButton isUnderTitle mark={mark} replies={forecast.replies} />
+      }
       leading={!isFullScreen && <BackButton />}
     >
       {isLandscape && compactReadout && <View className='w-1/2'>{compactReadout}</View>}
@@ -96,6 +103,7 @@ export function MarkTimeline({ mark, session, onLeaveSession }: MarkTimelineProp
           store={store}
           highlights={highlights}
           isFullScreen={isFullScreen}
+          showsStations={!hasHeaderStations}
           speciesChip={
             <PrimeTimeChip
               position={mark}

@@ -5,24 +5,29 @@ import { ActionPressable, Icon, Text } from '~/components/ui';
 import { describeStations, type Replies } from '~/features/forecast';
 import type { Mark } from '~/features/mark';
 import { useFormatter } from '~/features/settings';
+import { mergeClasses } from '~/lib/mergeClasses';
 import { StationSheet } from './StationSheet';
 
 export interface StationButtonProps {
   mark: Mark;
   replies: Partial<Replies>;
+  /** Under the title, the touch target reaches up behind it. */
+  isUnderTitle?: boolean;
 }
 
-/** Names the mark's stations under the screen's title, and opens the picker. */
-export function StationButton({ mark, replies }: StationButtonProps) {
+/** Names the mark's stations, and opens the picker. */
+export function StationButton({ mark, replies, isUnderTitle }: StationButtonProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const lines = describeStations(mark, replies, useFormatter());
   return (
     <>
-      {/* The touch target reaches up behind the title. */}
       <ActionPressable
         role='button'
         accessibilityHint='Opens the station picker'
-        className='-mt-7 max-w-full flex-row items-center gap-1 self-start pt-7 active:opacity-60'
+        className={mergeClasses(
+          'max-w-full flex-row items-center gap-1 self-start active:opacity-60',
+          isUnderTitle ? '-mt-7 pt-7' : 'min-h-11 px-4',
+        )}
         onPress={() => setIsPickerOpen(true)}
       >
         <View className='shrink flex-row flex-wrap gap-x-3'>

@@ -11,6 +11,7 @@ import { reachesForecast } from '../util/createLayout';
 import { DayPicker } from './DayPicker';
 import { MoreDaysButton } from './MoreDaysButton';
 import { ReadoutCard } from './ReadoutCard';
+import { StationButton } from './StationButton';
 import { TimelineChart } from './TimelineChart';
 import { TimelineNotices } from './TimelineNotices';
 import { TimelineToolbar } from './TimelineToolbar';
@@ -24,6 +25,8 @@ export interface TimelineProps {
   highlights: readonly Highlight[];
   /** Leaves only the notices and the chart; the screen's header then reads the hour. */
   isFullScreen: boolean;
+  /** True when the screen's header has no room to name the stations. */
+  showsStations: boolean;
   speciesChip: ReactNode;
   onNowPress: () => void;
   onUnlockDays: (day?: EpochDay) => void;
@@ -37,6 +40,7 @@ export function Timeline({
   store,
   highlights,
   isFullScreen,
+  showsStations,
   speciesChip,
   onNowPress,
   onUnlockDays,
@@ -50,6 +54,7 @@ export function Timeline({
 
   return (
     <ScrollView contentContainerClassName='grow gap-2' onLayout={handleLayout}>
+      {showsStations && <StationButton mark={mark} replies={forecast.replies} />}
       <TimelineNotices
         mark={mark}
         forecast={forecast}
