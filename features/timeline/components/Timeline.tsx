@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
+import { Text } from '~/components/ui';
 import type { SiteConditions, SiteForecast } from '~/features/forecast';
 import type { Mark } from '~/features/mark';
 import { TIER_LIMITS, useTierLimits } from '~/features/plus';
@@ -86,7 +87,15 @@ export function Timeline({
         highlights={highlights}
         isWithinForecast={isWithinForecast}
         isFullScreen={isFullScreen}
-        endContent={hasLockedDays && <MoreDaysButton onPress={onUnlockDays} />}
+        endContent={
+          hasLockedDays ? (
+            <MoreDaysButton onPress={onUnlockDays} />
+          ) : (
+            <Text variant='detail' className='text-center'>
+              For later days, open the planner.
+            </Text>
+          )
+        }
       />
       {!isFullScreen && (
         <TimelineToolbar
