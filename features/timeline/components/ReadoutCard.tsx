@@ -30,10 +30,8 @@ export function ReadoutCard({ conditions, store, facing, availableWidth }: Reado
     1,
     Math.floor((availableWidth - HORIZONTAL_SPACING) / (MIN_STAT_WIDTH * fontScale)),
   );
-  const stats =
-    description.stats.length < maxColumnCount
-      ? [...description.stats, description.sunStat]
-      : description.stats;
+  const hasEmptyCell = description.stats.length % maxColumnCount !== 0;
+  const stats = hasEmptyCell ? [...description.stats, description.sunStat] : description.stats;
   const columnWidth = `${100 / Math.min(stats.length, maxColumnCount)}%` as const;
   const isSingleRow = availableWidth >= MIN_SINGLE_ROW_WIDTH * fontScale;
 
@@ -62,7 +60,7 @@ export function ReadoutCard({ conditions, store, facing, availableWidth }: Reado
         </View>
       </View>
       {!isSingleRow && statGrid}
-      <Text variant='caption'>{description.extras}</Text>
+      {description.extras !== null && <Text variant='caption'>{description.extras}</Text>}
     </Card>
   );
 }

@@ -24,8 +24,8 @@ export interface HourDescription {
   /** In order of importance. */
   stats: HourStat[];
   sunStat: HourStat;
-  /** "Rain 40% · Sea 9°C · 1012 hPa falling". */
-  extras: string;
+  /** "Rain 40% · Sea 9°C · 1012 hPa falling"; `null` when no day has weather. */
+  extras: string | null;
 }
 
 function describePressure({ conditions, hour, formatter }: HourContext): string {
@@ -52,20 +52,28 @@ function joinParts(parts: (string | null)[], separator = ' · '): string {
   return parts.filter(Boolean).join(separator);
 }
 
+function describeExtras(context: HourContext): string {
+  const { hour, formatter } = context;
+  const rainChancePct = hour.weather?.rainProbPct ?? null;
+  return joinParts([
+    `Rain ${rainChancePct === null ? MISSING_VALUE : `${Math.round(rainChancePct)}%`}`,
+    `Sea ${formatter.temperature.format(hour.weather?.seaTempC)}`,
+    describePressure(context),
+  ]);
+}
+
 export function describeHour(context: HourContext): HourDescription {
   const { conditions, day, hour, formatter } = context;
-  const rainChancePct = hour.weather?.rainProbPct ?? null;
+  // Decided for all the days at once, so the read-out keeps its shape during a scroll.
+  const hasWeather = conditions.days.some(({ hours }) => hours.some(({ weather }) => weather));
   const flowStats = conditions.hasFlow ? [describeFlow(context)] : [];
+  const weatherStats = hasWeather ? [describeWind(context), describeSwell(context)] : [];
   return {
     title: `${formatDay(day.day, 'weekday')} ${formatter.formatClock(hour.minuteOfDay)}`,
     subtitle: joinParts([hour.light && describeLight(hour.light), describeTideSize(day)]),
-    stats: [describeTide(context), ...flowStats, describeWind(context), describeSwell(context)],
+    stats: [describeTide(context), ...flowStats, ...weatherStats],
     sunStat: describeSun(context),
-    extras: joinParts([
-      `Rain ${rainChancePct === null ? MISSING_VALUE : `${Math.round(rainChancePct)}%`}`,
-      `Sea ${formatter.temperature.format(hour.weather?.seaTempC)}`,
-      describePressure(context),
-    ]),
+    extras: hasWeather ? describeExtras(context) : null,
   };
 }
 
@@ -79,8 +87,8 @@ export function describeHourAloud(
     hour.comfort && describeRatings(hour.comfort.rating, hour.windAgainstTide),
     subtitle,
     ...stats.map(({ label, value, detail }) => `${label} ${value}, ${detail}`),
-    `Air ${formatter.temperature.format(hour.weather?.tempC)}`,
-    `Rainfall ${formatter.rain.format(hour.weather?.rainMm)}`,
+    hour.weather && `Air ${formatter.temperature.format(hour.weather.tempC)}`,
+    hour.weather && `Rainfall ${formatter.rain.format(hour.weather.rainMm)}`,
     extras,
   ];
   return joinParts(sentences, '. ').replaceAll(' ·', ',');

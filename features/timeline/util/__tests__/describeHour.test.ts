@@ -59,3 +59,19 @@ test('a west wind at a mark that faces west is onshore', () => {
   const { stats } = describeTestHour(12, { getWeather: () => ({ windDirDeg: 270 }) }, 'W');
   expect(stats.map(stat => stat.label)).toContain('Onshore');
 });
+
+test('days with no weather leave out its figures', () => {
+  const conditions = createTestConditions({ firstDay: parseIsoDate('2027-01-09'), dayCount: 1 });
+  const hours = conditions.days[0].hours.map(hour => ({ ...hour, weather: null }));
+  const day = { ...conditions.days[0], hours };
+  const context = {
+    conditions: { ...conditions, days: [day] },
+    day,
+    hour: hours[12],
+    formatter: METRIC_FORMATTER,
+  };
+  expect(describeHour(context)).toMatchObject({
+    stats: [{ label: expect.stringMatching(/^Tide/) }],
+    extras: null,
+  });
+});
