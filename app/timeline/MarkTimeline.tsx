@@ -63,7 +63,12 @@ export function MarkTimeline({ mark, session, onLeaveSession }: MarkTimelineProp
   const hasHeaderStations = !conditions || width / fontScale >= MIN_WIDTH_FOR_HEADER_STATIONS;
   const isLandscape = width > height;
   const compactReadout = isFullScreen && conditions && (
-    <CompactReadout conditions={conditions} store={store} facing={mark.facing} />
+    <CompactReadout
+      conditions={conditions}
+      store={store}
+      highlights={highlights}
+      facing={mark.facing}
+    />
   );
 
   const header = (

@@ -9,6 +9,7 @@ import type { ReadoutCardProps } from './ReadoutCard';
 export function CompactReadout({
   conditions,
   store,
+  highlights,
   facing,
 }: Omit<ReadoutCardProps, 'availableWidth'>) {
   const reading = useReading(store, conditions, facing);
@@ -19,7 +20,7 @@ export function CompactReadout({
       className='min-h-11 flex-row flex-wrap items-center px-4'
     >
       <TextColumn minWidth={112}>
-        <HourSlider store={store} reading={reading} />
+        <HourSlider store={store} reading={reading} highlights={highlights} />
       </TextColumn>
       <ComfortButton reading={reading} />
     </View>

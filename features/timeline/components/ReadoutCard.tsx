@@ -3,6 +3,7 @@ import { Card, Stat, Text, TextColumn } from '~/components/ui';
 import type { SiteConditions } from '~/features/forecast';
 import type { CompassPoint } from '~/lib/geo';
 import { useReading } from '../hooks/useReading';
+import type { Highlight } from '../model/scene';
 import type { ReadingStore } from '../store/readingStore';
 import { ComfortButton } from './ComfortButton';
 import { HourSlider } from './HourSlider';
@@ -10,6 +11,7 @@ import { HourSlider } from './HourSlider';
 export interface ReadoutCardProps {
   conditions: SiteConditions;
   store: ReadingStore;
+  highlights: readonly Highlight[];
   facing?: CompassPoint;
   /** The width of the screen's content, which decides how many figures fit in a row. */
   availableWidth: number;
@@ -21,7 +23,13 @@ const HORIZONTAL_SPACING = 50;
 const MIN_SINGLE_ROW_WIDTH = 800;
 
 /** The hour under the reading line, in words and figures. */
-export function ReadoutCard({ conditions, store, facing, availableWidth }: ReadoutCardProps) {
+export function ReadoutCard({
+  conditions,
+  store,
+  highlights,
+  facing,
+  availableWidth,
+}: ReadoutCardProps) {
   const { fontScale } = useWindowDimensions();
   const reading = useReading(store, conditions, facing);
   const { description } = reading;
@@ -52,7 +60,7 @@ export function ReadoutCard({ conditions, store, facing, availableWidth }: Reado
           minWidth={isSingleRow ? 144 : 112}
           className={isSingleRow ? 'grow-0' : undefined}
         >
-          <HourSlider store={store} reading={reading} />
+          <HourSlider store={store} reading={reading} highlights={highlights} />
         </TextColumn>
         {isSingleRow && statGrid}
         <View className={isSingleRow ? 'w-40 items-end' : 'max-w-full'}>

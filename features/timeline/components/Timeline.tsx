@@ -75,6 +75,7 @@ export function Timeline({
           <ReadoutCard
             conditions={conditions}
             store={store}
+            highlights={highlights}
             facing={mark.facing}
             availableWidth={width}
           />

@@ -1,6 +1,7 @@
 import { describeLight, describeRatings, describeTideSize } from '~/features/conditions';
 import { formatDay, MISSING_VALUE } from '~/lib/format';
 import { HOUR_MS } from '~/lib/time';
+import type { Highlight } from '../model/scene';
 import {
   describeFlow,
   describeSun,
@@ -81,11 +82,13 @@ export function describeHour(context: HourContext): HourDescription {
 export function describeHourAloud(
   { hour, formatter }: HourContext,
   { title, subtitle, stats, extras }: HourDescription,
+  highlights: readonly Highlight[],
 ): string {
   const sentences = [
     title,
     hour.comfort && describeRatings(hour.comfort.rating, hour.windAgainstTide),
     subtitle,
+    ...highlights.filter(({ includesHour }) => includesHour(hour)).map(({ label }) => label),
     ...stats.map(({ label, value, detail }) => `${label} ${value}, ${detail}`),
     hour.weather && `Air ${formatter.temperature.format(hour.weather.tempC)}`,
     hour.weather && `Rainfall ${formatter.rain.format(hour.weather.rainMm)}`,
