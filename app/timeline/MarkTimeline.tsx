@@ -5,7 +5,6 @@ import { useCallback } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton, Screen, ScreenHeader } from '~/components/ui';
 import type { Mark } from '~/features/mark';
-import { PrimeTimeChip } from '~/features/species';
 import {
   CompactReadout,
   findNearestHour,
@@ -22,6 +21,7 @@ import { BackButton } from '../navigation/HeaderButtons';
 import type { TimelineParams } from '../navigation/routes';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 import { useOpenUpgrade } from '../upgrade/useOpenUpgrade';
+import { ReadingSpeciesChip } from './ReadingSpeciesChip';
 import { useFullScreen } from './useFullScreen';
 import { useHighlights } from './useHighlights';
 
@@ -42,8 +42,7 @@ export function MarkTimeline({ mark, session, onLeaveSession }: MarkTimelineProp
   const forecast = useTimelineForecast(mark, session?.day);
   const { conditions, today } = forecast;
   const { store, moveToNow } = useReadingLine(session?.start);
-  const seasonDay = session?.day ?? today;
-  const highlights = useHighlights(mark, seasonDay, session?.matchingHourStarts);
+  const highlights = useHighlights(mark, conditions?.zone, session?.matchingHourStarts);
 
   const unlockDays = useCallback(
     (day?: EpochDay) =>
@@ -109,18 +108,7 @@ export function MarkTimeline({ mark, session, onLeaveSession }: MarkTimelineProp
           highlights={highlights}
           isFullScreen={isFullScreen}
           showsStations={!hasHeaderStations}
-          speciesChip={
-            <PrimeTimeChip
-              position={mark}
-              day={seasonDay}
-              onOpenCoverage={() =>
-                navigation.navigate('Sections', {
-                  screen: 'Species',
-                  params: { screen: 'Coverage', initial: false },
-                })
-              }
-            />
-          }
+          speciesChip={<ReadingSpeciesChip mark={mark} days={conditions.days} store={store} />}
           onNowPress={session ? onLeaveSession : moveToNow}
           onUnlockDays={unlockDays}
         />

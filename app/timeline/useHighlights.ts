@@ -3,15 +3,15 @@ import { meetsWish } from '~/features/conditions';
 import type { Mark } from '~/features/mark';
 import { usePrimeTime } from '~/features/species';
 import type { Highlight } from '~/features/timeline';
-import type { EpochDay } from '~/lib/time';
+import { getLocalDay, type TimeZone } from '~/lib/timeZone';
 
 /** The hours of a planned session, and the prime time of the species that the angler picked. */
 export function useHighlights(
   mark: Mark,
-  day: EpochDay | null,
+  zone: TimeZone | undefined,
   matchingHourStarts?: number[],
 ): Highlight[] {
-  const primeTime = usePrimeTime(mark, day);
+  const primeTime = usePrimeTime(mark);
   return useMemo(() => {
     const highlights: Highlight[] = [];
     if (matchingHourStarts) {
@@ -21,13 +21,16 @@ export function useHighlights(
         includesHour: hour => matchingHourStarts.includes(hour.start),
       });
     }
-    if (primeTime) {
+    if (primeTime && zone) {
       highlights.push({
         label: primeTime.label,
         glyph: '★',
-        includesHour: hour => meetsWish(hour, primeTime.wish),
+        includesHour: hour => {
+          const wish = primeTime.getWish(getLocalDay(zone, hour.start));
+          return wish !== null && meetsWish(hour, wish);
+        },
       });
     }
     return highlights;
-  }, [matchingHourStarts, primeTime]);
+  }, [matchingHourStarts, primeTime, zone]);
 }

@@ -8,7 +8,7 @@ export * from './hooks/useTimelineForecast';
 export { GUTTER_WIDTH } from './model/layout';
 export type { Highlight, Scene } from './model/scene';
 export type { Shape, TextStyle } from './model/shape';
-export { moveReadingLine } from './store/readingStore';
+export { moveReadingLine, type ReadingStore } from './store/readingStore';
 export * from './util/buildScene';
 export * from './util/createLayout';
 export { findNearestHour } from './util/findHour';

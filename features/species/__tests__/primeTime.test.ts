@@ -46,7 +46,7 @@ describe('usePrimeTime', () => {
   const firstOfJuly = parseIsoDate('2027-07-01');
 
   function renderPrimeTime() {
-    return renderHook(day => usePrimeTime({ ...PIER }, day), { initialProps: firstOfJuly });
+    return renderHook(() => usePrimeTime({ ...PIER }));
   }
 
   beforeEach(async () => {
@@ -55,16 +55,24 @@ describe('usePrimeTime', () => {
   });
 
   test("returns the picked species' label and wish", () => {
-    expect(renderPrimeTime().result.current).toEqual({
-      label: 'Bass prime',
-      wish: { tide: { kind: 'state', state: 'flood' }, lights: ['dawn', 'dusk'] },
+    const { label, getWish } = renderPrimeTime().result.current;
+    expect(label).toBe('Bass prime');
+    expect(getWish(firstOfJuly)).toEqual({
+      tide: { kind: 'state', state: 'flood' },
+      lights: ['dawn', 'dusk'],
     });
   });
 
-  test('keeps its identity from one day to another', () => {
+  test('has no wish from the day that the season ends', () => {
+    const { getWish } = renderPrimeTime().result.current;
+    expect(getWish(parseIsoDate('2027-01-31'))).not.toBeNull();
+    expect(getWish(parseIsoDate('2027-02-01'))).toBeNull();
+  });
+
+  test('keeps its identity between renders', () => {
     const { result, rerender } = renderPrimeTime();
     const firstResult = result.current;
-    rerender(firstOfJuly + 40);
+    rerender();
     expect(result.current).toBe(firstResult);
   });
 

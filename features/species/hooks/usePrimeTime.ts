@@ -7,6 +7,7 @@ import { getPrimeStatus, type PrimeStatus } from '../api/getPrimeStatus';
 import { getSpecies } from '../api/profiles';
 import type { Species } from '../model/species';
 import { targetSpeciesStore } from '../store/targetSpeciesStore';
+import { MONTHS } from '../util/calendar';
 import { getMonthOfDay } from '../util/getMonth';
 import { getShortName } from '../util/names';
 import { toWish } from '../util/prime';
@@ -14,7 +15,8 @@ import { toWish } from '../util/prime';
 export interface PrimeTime {
   /** "Bass prime". */
   label: string;
-  wish: Wish;
+  /** `null` unless the species is in season on `day` and has a prime time there. */
+  getWish: (day: EpochDay) => Wish | null;
 }
 
 interface Target {
@@ -34,12 +36,19 @@ export function useTargetSpecies({ lat, lon }: Position, day: EpochDay | null): 
   }, [speciesId, lat, lon, month]);
 }
 
-/** `null` unless the picked species is in season at `position` and has a prime time there. */
-export function usePrimeTime(position: Position, day: EpochDay | null): PrimeTime | null {
-  const { species, status } = useTargetSpecies(position, day);
-  const prime = status?.kind === 'prime' ? status.prime : null;
-  return useMemo(
-    () => species && prime && { label: `${getShortName(species)} prime`, wish: toWish(prime) },
-    [species, prime],
-  );
+/** `null` with no species picked. */
+export function usePrimeTime({ lat, lon }: Position): PrimeTime | null {
+  const { species } = useTargetSpecies({ lat, lon }, null);
+  return useMemo(() => {
+    if (!species) return null;
+    const area = findArea({ lat, lon });
+    const statuses = new Map(MONTHS.map(month => [month, getPrimeStatus(species, area, month)]));
+
+    function getWish(day: EpochDay): Wish | null {
+      const status = statuses.get(getMonthOfDay(day));
+      return status?.kind === 'prime' ? toWish(status.prime) : null;
+    }
+
+    return { label: `${getShortName(species)} prime`, getWish };
+  }, [species, lat, lon]);
 }
