@@ -1,7 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Screen } from '~/components/ui';
 import { PlannerSetup, PlanOverview, useFishingWindows } from '~/features/planner';
+import { browseMonthOfDay } from '~/features/species';
+import type { EpochDay } from '~/lib/time';
 import type { PlannerRoutes } from '../navigation/routes';
+import { useRootNavigation } from '../navigation/useRootNavigation';
 import { StorageNotices } from '../StorageNotices';
 import { PlannerGate } from './PlannerGate';
 import { PlannerHeader } from './PlannerHeader';
@@ -10,6 +13,16 @@ export function PlannerScreen({
   navigation,
 }: NativeStackScreenProps<PlannerRoutes, 'PlannerHome'>) {
   const hasWindows = useFishingWindows().length > 0;
+  const rootNavigation = useRootNavigation();
+
+  function openSpecies(day: EpochDay) {
+    browseMonthOfDay(day);
+    rootNavigation.navigate('Sections', {
+      screen: 'Species',
+      params: { screen: 'SpeciesList', pop: true },
+    });
+  }
+
   return (
     <Screen header={<PlannerHeader />}>
       <StorageNotices />
@@ -22,6 +35,7 @@ export function PlannerScreen({
                 navigation.navigate('Timeline', { markId: mark.id, session })
               }
               onCompareMarks={day => navigation.navigate('CompareMarks', { day })}
+              onOpenSpecies={openSpecies}
             />
           ) : (
             <PlannerSetup />

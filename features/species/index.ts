@@ -5,6 +5,6 @@ export * from './components/page/SpeciesPage';
 export * from './components/prime/PrimeTimeChip';
 export * from './hooks/useGuideLocation';
 export { usePrimeTime, type PrimeTime } from './hooks/usePrimeTime';
-export { browseArea, clearBrowsedArea } from './store/guideViewStore';
+export { browseArea, browseMonthOfDay, clearBrowsedArea } from './store/guideViewStore';
 export * from './store/starsTable';
 export { targetSpeciesTable } from './store/targetSpeciesStore';

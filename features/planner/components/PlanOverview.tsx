@@ -1,10 +1,13 @@
+import Fish from 'lucide-react-native/icons/fish';
 import { useState } from 'react';
-import { Card } from '~/components/ui';
+import { Button, Card } from '~/components/ui';
 import type { Mark } from '~/features/mark';
 import type { EpochDay } from '~/lib/time';
 import { useMarkPlan } from '../hooks/useMarkPlan';
 import type { Criterion } from '../model/plannerPrefs';
+import { usePlannerPrefs } from '../store/prefsStore';
 import { isMatch } from '../util/planDay';
+import { getRemainingTrip } from '../util/planSpan';
 import { toTimelineSession, type TimelineSession } from '../util/toTimelineSession';
 import { ClosestMatches } from './ClosestMatches';
 import { CriterionSheet } from './CriterionSheet';
@@ -21,12 +24,19 @@ export interface PlanOverviewProps {
   mark: Mark;
   onOpenSession: (session: TimelineSession) => void;
   onCompareMarks: (day: EpochDay) => void;
+  onOpenSpecies: (day: EpochDay) => void;
 }
 
-export function PlanOverview({ mark, onOpenSession, onCompareMarks }: PlanOverviewProps) {
+export function PlanOverview({
+  mark,
+  onOpenSession,
+  onCompareMarks,
+  onOpenSpecies,
+}: PlanOverviewProps) {
   const plan = useMarkPlan(mark);
   const [editedCriterion, setEditedCriterion] = useState<Criterion | null>(null);
   const { days, forecast, span } = plan;
+  const trip = getRemainingTrip(usePlannerPrefs().trip, plan.today);
   const zone = forecast.conditions?.zone;
   const hasResults =
     zone !== undefined && (plan.dataStatus === 'complete' || plan.knownDayCount > 0);
@@ -48,6 +58,14 @@ export function PlanOverview({ mark, onOpenSession, onCompareMarks }: PlanOvervi
       )}
       <PlanCalendarCard plan={plan} onOpenDay={openDay} />
       <SiteNote site={mark} tides={forecast.replies.tides} zone={zone} days={days} />
+      {trip && (
+        <Button
+          variant='tonal'
+          icon={Fish}
+          label='Fish in season on this trip'
+          onPress={() => onOpenSpecies(trip.firstDay)}
+        />
+      )}
     </>
   ) : (
     <MissingDataState plan={plan} />
