@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Appearance, Share } from 'react-native';
 import type { ColorScheme } from '~/lib/theme/palette';
+import type { UnitSystem } from '~/lib/units';
 
 export interface CalendarPreferences {
   uses24HourClock: boolean;
@@ -12,6 +13,7 @@ export interface CalendarPreferences {
 export interface Device {
   createId: () => string;
   getCalendarPreferences: () => CalendarPreferences;
+  getUnitSystem: () => UnitSystem;
   /** Themes the keyboard, pickers and other system views. */
   setColorScheme: (scheme: ColorScheme | 'system') => void;
   /** Opens the share sheet. It resolves alike whether the text is sent or not. */
@@ -31,6 +33,9 @@ export const nativeDevice: Device = {
       firstWeekday: firstWeekday === null ? MONDAY : firstWeekday - 1,
     };
   },
+
+  // British tide tables and forecasts are metric, so only `us` counts as imperial.
+  getUnitSystem: () => (getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric'),
 
   setColorScheme: scheme => Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
 

@@ -17,6 +17,7 @@ jest.mock('expo-constants', () => ({
 
 jest.mock('expo-localization', () => ({
   getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }],
+  getLocales: () => [{ measurementSystem: 'uk' }],
 }));
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

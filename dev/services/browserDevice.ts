@@ -17,6 +17,7 @@ const calendarPreferences = {
 export const browserDevice: Device = {
   createId: nativeDevice.createId,
   getCalendarPreferences: () => calendarPreferences,
+  getUnitSystem: () => (localeInfo.region === 'US' ? 'imperial' : 'metric'),
   setColorScheme(scheme) {
     document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
   },

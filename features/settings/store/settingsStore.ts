@@ -14,3 +14,9 @@ export const editSettings = settingsStore.editValue;
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   return settingsStore.useValue(settings => settings[name]);
 }
+
+/** Saves `units` on a fresh install. Settings that are already stored are left alone. */
+export async function initializeUnits(units: Settings['units']): Promise<void> {
+  const { rows, hasUnreadableRows } = settingsTable.useStore.getState();
+  if (rows.length === 0 && !hasUnreadableRows) await editSettings({ units });
+}
