@@ -15,6 +15,10 @@ export function PlannerScreen({
   const hasWindows = useFishingWindows().length > 0;
   const rootNavigation = useRootNavigation();
 
+  function openComparison(day: EpochDay) {
+    navigation.navigate('CompareMarks', { day });
+  }
+
   function openSpecies(day: EpochDay) {
     browseMonthOfDay(day);
     rootNavigation.navigate('Sections', {
@@ -34,11 +38,11 @@ export function PlannerScreen({
               onOpenSession={session =>
                 navigation.navigate('Timeline', { markId: mark.id, session })
               }
-              onCompareMarks={day => navigation.navigate('CompareMarks', { day })}
+              onCompareMarks={openComparison}
               onOpenSpecies={openSpecies}
             />
           ) : (
-            <PlannerSetup />
+            <PlannerSetup mark={mark} onCompareMarks={openComparison} />
           )
         }
       </PlannerGate>

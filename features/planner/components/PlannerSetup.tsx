@@ -1,6 +1,9 @@
 import { View } from 'react-native';
 import { FieldFrame } from '~/components/form';
 import { Button, Card, Heading, Text } from '~/components/ui';
+import { useSiteForecast, useUtcToday } from '~/features/forecast';
+import type { Mark } from '~/features/mark';
+import type { EpochDay } from '~/lib/time';
 import { useWindowForm } from '../hooks/useWindowForm';
 import { CRITERIA, CRITERION_LABELS } from '../model/plannerPrefs';
 import { CriterionEditor } from './CriterionEditor';
@@ -39,7 +42,24 @@ function PreferencesCard() {
   );
 }
 
-/** The planner until it has a window: every editor, open. */
-export function PlannerSetup() {
-  return <PaneLayout primary={<FirstWindowCard />} secondary={<PreferencesCard />} />;
+export interface PlannerSetupProps {
+  mark: Mark;
+  onCompareMarks: (day: EpochDay) => void;
+}
+
+/** The planner until it has a window: every editor, open. Comparing marks needs no window. */
+export function PlannerSetup({ mark, onCompareMarks }: PlannerSetupProps) {
+  const utcToday = useUtcToday();
+  const today = useSiteForecast(mark, { dayCount: 1 }).today ?? utcToday;
+  return (
+    <PaneLayout
+      primary={<FirstWindowCard />}
+      secondary={
+        <>
+          <PreferencesCard />
+          <Button variant='outline' label='Compare marks' onPress={() => onCompareMarks(today)} />
+        </>
+      }
+    />
+  );
 }
