@@ -1,13 +1,8 @@
-import type { Page } from '@playwright/test';
 import { parseIsoDate } from '~/lib/time';
 import { createTestMark, PIER } from '~/test/marks';
 import { getButton, setDevChoice } from './support/app';
-import { openPlanner } from './support/planner';
+import { getComparedMarks, openPlanner } from './support/planner';
 import { expect, test } from './support/test';
-
-function getComparedMarks(page: Page) {
-  return page.getByRole('group', { name: 'Compared marks' }).getByRole('button');
-}
 
 test('three of 500 marks are found by search and compared for Sunday', async ({ page }) => {
   const wrecks = Array.from({ length: 499 }, (_, index) =>

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { createGpxDocument, createWaypointXml } from '~/test/gpx';
 import { createMarkLibrary } from '~/test/markLibrary';
@@ -6,23 +5,13 @@ import { GOLDEN_GATE, PIER, SYDNEY_HEADS } from '~/test/marks';
 import { expectNoAxeViolations } from './support/accessibility';
 import { getButton, openApp } from './support/app';
 import { VIEWPORTS } from './support/browser';
+import { pickGpxFile } from './support/marks';
 import { expect, test } from './support/test';
 
 const NAMES = ['007', 'Ledge', 'Wreck', 'Gully', 'Race'];
 const FIVE_VALID_AND_ONE_INVALID = createGpxDocument(
   NAMES.map(name => createWaypointXml(name)).join('') + createWaypointXml('Bad', '95'),
 );
-
-async function pickGpxFile(page: Page, xml: string): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Import GPX').click();
-  const file = {
-    name: 'MARKS.GPX',
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(xml),
-  };
-  await (await chooser).setFiles(file);
-}
 
 test('acceptance check 11: five waypoints are added and one skipped, and only once', async ({
   page,

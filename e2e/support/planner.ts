@@ -29,6 +29,10 @@ export function getMatches(page: Page) {
   return page.getByRole('list', { name: 'Closest matches' }).getByRole('listitem');
 }
 
+export function getComparedMarks(page: Page) {
+  return page.getByRole('group', { name: 'Compared marks' }).getByRole('button');
+}
+
 /** Pages to the last month, and returns the name of each day that has a fill badge. */
 export async function listBadgedDays(page: Page): Promise<string[]> {
   const monthHeading = page.getByRole('heading', { name: /^\w+ \d{4}$/ });

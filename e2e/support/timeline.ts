@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Mark } from '~/features/mark';
 import { HOUR_WIDTH } from '~/features/timeline/model/layout';
 import { openApp, type AppOptions } from './app';
@@ -38,4 +38,15 @@ export async function scrollToHour(page: Page, hourIndex: number): Promise<void>
   await getScroller(page).evaluate((element, offset) => {
     element.scrollLeft = offset;
   }, hourIndex * HOUR_WIDTH);
+}
+
+/** Scrolls to an hour, and returns what a screen reader says of it. */
+export async function readHour(page: Page, hourIndex: number): Promise<string> {
+  const slider = page.getByRole('slider');
+  // Retried, because the chart restores its own offset while its replies are still arriving.
+  await expect(async () => {
+    await scrollToHour(page, hourIndex);
+    await expect(slider).toHaveAttribute('aria-valuenow', String(hourIndex), { timeout: 2000 });
+  }).toPass();
+  return (await slider.getAttribute('aria-valuetext')) ?? '';
 }
