@@ -50,7 +50,7 @@ test('acceptance check 3: 51.5, −3.2 saved as Pier shows its tide station', as
   await expect(page.getByText('51°30.000′N 003°12.000′W')).toBeVisible();
   await getField(page, 'Name').fill('Pier');
   await getButton(page, 'Save').click();
-  await expect(getButton(page, /^Pier/)).toContainText('Shore · Penarth, 7.7 km');
+  await expect(getButton(page, /^Pier/)).toContainText('Shore · Penarth, 7.6 km');
 
   await openApp(page);
   await getButton(page, /^Pier/).click();

@@ -11,7 +11,7 @@ async function getBody(path) {
 describe('/tides', () => {
   test('names the nearest station with its distance, datum and mean range', async () => {
     const { station } = await getBody(`/tides?${PIER}`);
-    expect(station).toMatchObject({ name: 'Penarth', distanceKm: 7.65, datum: 'LAT' });
+    expect(station).toMatchObject({ name: 'Penarth', distanceKm: 7.646, datum: 'LAT' });
     expect(station.meanRangeM).toBeCloseTo(8.7, 0);
   });
 

@@ -69,5 +69,5 @@ export function getStationRecord(id: string): StationRecord {
 
 export function toStationReply(station: CatalogStation, origin: Position): Station {
   const { id, name, lat, lon } = station;
-  return { id, name, lat, lon, distanceKm: roundTo(getDistanceKm(origin, station), 2) };
+  return { id, name, lat, lon, distanceKm: roundTo(getDistanceKm(origin, station), 3) };
 }
