@@ -38,6 +38,7 @@ export function CoverageList({ speciesCount, ...cardProps }: CoverageListProps) 
         data={regions}
         keyExtractor={group => group.region}
         initialNumToRender={2}
+        maxToRenderPerBatch={1}
         keyboardShouldPersistTaps='handled'
         contentContainerClassName='px-4 pb-6'
         ListHeaderComponent={query === '' ? totals : null}

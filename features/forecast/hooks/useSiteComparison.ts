@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useSetting } from '~/features/settings';
 import type { DayRange } from '~/lib/time';
 import type { Site } from '../model/site';
@@ -13,7 +13,7 @@ export function useSiteComparison(
   sites: readonly Site[],
   { firstDay, dayCount }: DayRange,
 ): Omit<SiteForecast, 'today'>[] {
-  const comfortLevel = useSetting('comfort');
+  const comfortLevel = useDeferredValue(useSetting('comfort'));
   const utcToday = useUtcToday();
   const results = useSiteReplies(
     sites.map(site => createSiteRequests(site, { firstDay, dayCount }, utcToday)),

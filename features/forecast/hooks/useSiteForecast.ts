@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useSetting } from '~/features/settings';
 import { useClockValue } from '~/hooks/useNow';
 import type { EpochDay } from '~/lib/time';
@@ -33,7 +33,7 @@ export function useSiteForecast(
   { firstDay, dayCount, keepsOffline = false }: SiteForecastOptions,
 ): SiteForecast {
   const cache = useReplyCache();
-  const comfortLevel = useSetting('comfort');
+  const comfortLevel = useDeferredValue(useSetting('comfort'));
   const utcToday = useUtcToday();
 
   const site = useMemo(

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useSiteForecast, useUtcToday, type SiteForecast } from '~/features/forecast';
 import type { Mark } from '~/features/mark';
 import { useNow } from '~/hooks/useNow';
@@ -24,8 +24,8 @@ export interface MarkPlan extends Plan {
 
 /** The saved windows and preferences, planned at `mark`. It has no days until a reply arrives. */
 export function useMarkPlan(mark: Mark): MarkPlan {
-  const windows = useFishingWindows();
-  const prefs = usePlannerPrefs();
+  const windows = useDeferredValue(useFishingWindows());
+  const prefs = useDeferredValue(usePlannerPrefs());
   const now = useNow();
   const utcToday = useUtcToday();
   const forecast = useSiteForecast(mark, getForecastOptions(prefs.trip, utcToday));

@@ -45,6 +45,7 @@ export function SpeciesList({
 
   return (
     <FlatList
+      windowSize={5}
       ref={listRef}
       data={rows}
       keyExtractor={row => ('title' in row ? row.title : row.species.id)}
