@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import { View } from 'react-native';
 import { App } from '~/app/App';
 import { refreshSubscription } from '~/features/plus';
-import { settingsTable } from '~/features/settings';
+import { initializeUnits, settingsTable } from '~/features/settings';
 import { DevPanel } from './panel/DevPanel';
 import { loadDevSettings } from './panel/devSettings';
 import { createDevServices } from './services/createDevServices';
@@ -12,6 +12,7 @@ export async function createDevApp(): Promise<ComponentType> {
   const services = await createDevServices();
   // Saves the panel's tier as an earlier run would have, so that the first screen already has it.
   await settingsTable.load(services.storage);
+  await initializeUnits(services.device.getUnitSystem());
   await refreshSubscription(services);
   return function DevApp() {
     return (

@@ -75,3 +75,13 @@ test('Settings, its sheets and Upgrade have no accessibility violations', async 
   await expect(getButton(page, 'Start 7-day free trial')).toBeVisible();
   await expectNoAxeViolations(page);
 });
+
+test.describe('on a phone set to the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('saved metric units are kept', async ({ page }) => {
+    await openApp(page, { tables: { settings: [{ units: 'metric' }] } });
+    await openSection(page, 'Settings');
+    await expect(page.getByRole('radio', { name: 'Metric' })).toBeChecked();
+  });
+});
