@@ -52,11 +52,18 @@ export interface ComfortStripProps {
 /** The worst rating in each quarter of the day, over the day's worst wind against tide. */
 export function ComfortStrip({ day, isOnPrimary }: ComfortStripProps) {
   const windAgainstTide = getWorstWindAgainstTide(day.hours);
+  const quarters = listQuarters(day);
+  const hasRating = quarters.some(({ rating }) => rating);
   return (
     <>
-      {/* Its own ground keeps the bars readable on the selected chip. */}
-      <View className='h-3.5 flex-row items-center gap-px rounded bg-card px-[3px]'>
-        {listQuarters(day).map(({ name, rating }) => (
+      {/* The background keeps the bars readable on the selected chip. */}
+      <View
+        className={mergeClasses(
+          'h-3.5 flex-row items-center gap-px rounded px-[3px]',
+          hasRating && 'bg-card',
+        )}
+      >
+        {quarters.map(({ name, rating }) => (
           <View
             key={name}
             className={mergeClasses('w-2 rounded-sm', rating && SEGMENT_CLASSES[rating])}
