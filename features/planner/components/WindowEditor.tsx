@@ -25,10 +25,10 @@ export function WindowEditor({ form: { control, reset } }: { form: UseFormReturn
       </View>
       <WeekdaysField control={control} />
       <View className='flex-row flex-wrap gap-3'>
-        <TextColumn minWidth={120}>
+        <TextColumn minWidth={128}>
           <TimeField control={control} name='start' label='From' formatClock={formatClock} />
         </TextColumn>
-        <TextColumn minWidth={120}>
+        <TextColumn minWidth={128}>
           <TimeField
             control={control}
             name='end'

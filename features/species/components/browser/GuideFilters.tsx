@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ChoiceGroup, MultiChoiceGroup, type Choice } from '~/components/ui';
+import { ChoiceGroup, MultiChoiceGroup, TextColumn, type Choice } from '~/components/ui';
 import { isSearchQuery } from '../../api/listSections';
 import type { GuideTab } from '../../model/guideList';
 import type { Access } from '../../model/species';
@@ -31,14 +31,14 @@ export function GuideFilters({ children }: { children: ReactNode }) {
         />
       )}
       <View className='flex-row flex-wrap items-center gap-2'>
-        <View className='max-w-full grow basis-36'>
+        <TextColumn minWidth={144}>
           <MultiChoiceGroup
             label='Fishing from'
             choices={ACCESS_CHOICES}
             value={access}
             onChange={value => editGuideView({ access: value })}
           />
-        </View>
+        </TextColumn>
         {children}
       </View>
     </>
