@@ -31,8 +31,12 @@ export function getButton(page: Page, name: string | RegExp) {
 }
 
 export async function openSection(page: Page, name: string): Promise<void> {
-  if (await getButton(page, 'Open menu').isVisible()) await getButton(page, 'Open menu').click();
-  await page.getByRole('navigation').getByRole('button', { name, exact: true }).click();
+  const menuButton = getButton(page, 'Open menu');
+  const sectionLink = page.getByRole('navigation').getByRole('button', { name, exact: true });
+  // A sheet that is still closing hides both.
+  await menuButton.or(sectionLink).first().waitFor();
+  if (await menuButton.isVisible()) await menuButton.click();
+  await sectionLink.click();
 }
 
 /** Changes one of the dev panel's choices while the app runs. */
