@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { Skeleton, Text } from '~/components/ui';
 import { MAX_DEFAULT_TIDE_DISTANCE_KM, TideTurnRow } from '~/features/forecast';
-import { useFormatter } from '~/features/settings';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import type { MarkSummary } from '../../model/markSummary';
 import { DayCurve } from './DayCurve';
@@ -40,7 +39,6 @@ function MissingTides({ station, hasTidesFailed }: MarkSummary) {
 }
 
 export function TodayTides({ summary }: { summary: MarkSummary }) {
-  const formatter = useFormatter();
   const { conditions } = summary;
   const day = conditions?.days[0];
   if (!conditions?.curve || !day || day.tideRangeM === null) return <MissingTides {...summary} />;
