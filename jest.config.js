@@ -1,4 +1,4 @@
-const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages that ship untranspiled or ESM-only code. */
 const TRANSPILED_PACKAGES = [
@@ -14,6 +14,14 @@ const TRANSPILED_PACKAGES = [
   'tinyqueue',
 ];
 
+/** With these, the large packages that need none of Babel's Flow or Expo plugins. */
+const ESBUILD_PACKAGES = [
+  ...TRANSPILED_PACKAGES,
+  '@react-navigation',
+  'react-native-(gesture-handler|reanimated|screens|svg)',
+  'react-native/Libraries/Renderer/implementations',
+];
+
 const moduleNameMapper = { '^~/(.*)$': '<rootDir>/$1' };
 
 /** Directories whose code runs on Node as ES modules. */
@@ -25,7 +33,10 @@ const PLATFORM_TEST_SUFFIX = '.platform.test.';
 const reactNativeProject = {
   moduleNameMapper,
   setupFilesAfterEnv: ['<rootDir>/test/setUpLibraries.js'],
-  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+  transform: {
+    [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(m?js|tsx?)$`]:
+      '<rootDir>/test/transformPackage.js',
+  },
   transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
     pattern.replace('(.pnpm|', `(${TRANSPILED_PACKAGES.join('|')}|`),
   ),
