@@ -1,14 +1,8 @@
 import { chromium, type Browser, type Page } from '@playwright/test';
 import { execSync, spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  APP_PORT,
-  APP_URL,
-  BACKEND_PORT,
-  BACKEND_URL,
-  REUSES_SERVERS,
-} from '~/e2e/support/addresses';
-import { CHROMIUM_OPTIONS, PHONE_IN_LONDON } from '~/e2e/support/browser';
+import { APP_PORT, APP_URL, BACKEND_PORT, BACKEND_URL, REUSES_SERVERS } from './addresses';
+import { CHROMIUM_OPTIONS, PHONE_IN_LONDON } from './browser';
 
 const POLL_INTERVAL_MS = 250;
 const MAX_POLL_COUNT = 240;
