@@ -14,14 +14,18 @@ const enqueueTask = createTaskQueue();
 async function applyStatus(services: BillingServices, status: BillingStatus): Promise<void> {
   const { plus, trialEndsAt } = status;
   const willRenew = status.willRenew ?? getSettings().willRenew;
-  await editSettings({
-    plus,
-    trialEndsAt: trialEndsAt === null ? null : toIsoInstant(trialEndsAt),
-    willRenew,
-  });
-  useBillingStatusStore.setState({ status, hasRefreshFailed: false });
-  // A notification error must not fail a purchase. TrialNotice gives the same warning in the app.
-  await syncTrialReminders(services, willRenew ? trialEndsAt : null).catch(console.warn);
+  try {
+    await editSettings({
+      plus,
+      trialEndsAt: trialEndsAt === null ? null : toIsoInstant(trialEndsAt),
+      willRenew,
+    });
+    useBillingStatusStore.setState({ status, hasRefreshFailed: false });
+  } finally {
+    // The store charges for a trial even if the tier could not be saved.
+    // A notification error must not fail a purchase. TrialNotice gives the same warning in the app.
+    await syncTrialReminders(services, willRenew ? trialEndsAt : null).catch(console.warn);
+  }
 }
 
 /** Never rejects: on a failure the tier is unchanged and `hasRefreshFailed` is set. */

@@ -161,3 +161,9 @@ describe('notification permission', () => {
     expect(services.reminders.requestPermission).not.toHaveBeenCalled();
   });
 });
+
+it('schedules the reminders of a trial that was bought but could not be saved', async () => {
+  await settingsTable.load(createMemoryStorage({}, { maxTotalBytes: 0 }));
+  await expect(purchaseWithStatus(TRIAL_STATUS)).rejects.toThrow('Writing table');
+  expect(listReminderTimes()).toEqual([TRIAL_END - 48 * HOUR_MS, TRIAL_END - 24 * HOUR_MS]);
+});
