@@ -1,10 +1,11 @@
 import { queryOptions } from '@tanstack/react-query';
 import { MINUTE_MS, toIsoDate } from '~/lib/time';
 import type { Services } from '~/services';
+import type { CachedReply } from '../model/cacheEntry';
 import { ENDPOINTS, type Endpoint } from '../model/endpoint';
 import type { ReplyRequest } from '../model/replyRequest';
 import { needsRefresh } from '../util/cachePolicy';
-import type { CachedReply, ReplyCache } from './replyCache';
+import type { ReplyCache } from './replyCache';
 
 /** Cached data is published at once; the backend is called only if that is missing, short or old. */
 export function createReplyQuery<Name extends Endpoint>(
@@ -19,7 +20,7 @@ export function createReplyQuery<Name extends Endpoint>(
       const now = clock.getNow();
       const current = client.getQueryData<CachedReply<Name>>(queryKey);
       const cached = await cache.readReply(request, now, current);
-      if (cached && !needsRefresh(cached.entry, request, now)) return cached;
+      if (cached && !needsRefresh(cached, request, now)) return cached;
       if (cached !== current) client.setQueryData(queryKey, cached);
 
       const { endpoint, lat, lon, station, firstDay, dayCount } = request;

@@ -2,21 +2,17 @@ import { parseJson } from '~/lib/parseJson';
 import type { KeyValueStorage } from '~/lib/persistence';
 import { createTaskQueue } from '~/lib/taskQueue';
 import { createTimeZone, getDayStart, getLocalDay } from '~/lib/timeZone';
-import type { CacheEntry } from '../model/cacheEntry';
+import type { CachedReply, CacheEntry } from '../model/cacheEntry';
 import { ENDPOINTS, type Endpoint, type Replies } from '../model/endpoint';
 import type { ReplyRequest } from '../model/replyRequest';
 import { findBestEntry, findNextEviction, isProtected, isSuperseded } from '../util/cachePolicy';
 import { getSource } from '../util/createSiteRequests';
+import { getReplyFirstDay } from '../util/getReplyFirstDay';
 import { createCacheStorage } from './cacheStorage';
 import { createPinnedSites } from './pinnedSites';
 
 /** Bounds the list of keys, which is read at start-up, however small the replies are. */
 const MAX_ENTRY_COUNT = 600;
-
-export interface CachedReply<Name extends Endpoint> {
-  entry: CacheEntry;
-  reply: Replies[Name];
-}
 
 export type ReplyCache = ReturnType<typeof createReplyCache>;
 
@@ -88,7 +84,9 @@ export function createReplyCache(keyValueStorage: KeyValueStorage, budgetChars: 
   ): Promise<CachedReply<Name>> {
     const text = JSON.stringify(reply);
     const zone = createTimeZone(reply.zone);
-    const firstDay = request.firstDay ?? getLocalDay(zone, fetchedAt);
+    // Around midnight, the backend's today can differ from that of the phone's clock.
+    const firstDay =
+      request.firstDay ?? getReplyFirstDay(reply, zone) ?? getLocalDay(zone, fetchedAt);
     const entry: CacheEntry = {
       endpoint: request.endpoint,
       source: getSource(request),

@@ -2,7 +2,7 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '~/hooks/useServices';
 import { createReplyQuery } from '../api/createReplyQuery';
-import type { CachedReply } from '../api/replyCache';
+import type { CachedReply } from '../model/cacheEntry';
 import { ENDPOINT_NAMES, type Endpoint, type Replies } from '../model/endpoint';
 import type { SiteRequests } from '../model/replyRequest';
 import { useReplyCache } from './useReplyCache';

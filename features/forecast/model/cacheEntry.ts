@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ENDPOINT_NAMES } from './endpoint';
+import { ENDPOINT_NAMES, type Endpoint, type Replies } from './endpoint';
 
 export const cacheEntrySchema = z.object({
   endpoint: z.enum(ENDPOINT_NAMES),
@@ -15,3 +15,8 @@ export const cacheEntrySchema = z.object({
 
 /** Describes one cached reply. */
 export type CacheEntry = z.infer<typeof cacheEntrySchema>;
+
+export interface CachedReply<Name extends Endpoint> {
+  entry: CacheEntry;
+  reply: Replies[Name];
+}

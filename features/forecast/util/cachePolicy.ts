@@ -1,10 +1,12 @@
 import { DAY_MS, type EpochDay } from '~/lib/time';
-import type { CacheEntry } from '../model/cacheEntry';
-import { ENDPOINTS } from '../model/endpoint';
+import { createTimeZone, getLocalDay } from '~/lib/timeZone';
+import type { CachedReply, CacheEntry } from '../model/cacheEntry';
+import { ENDPOINTS, type Endpoint } from '../model/endpoint';
 import type { ReplyRequest } from '../model/replyRequest';
 import { getSource } from './createSiteRequests';
+import { isForecastStale } from './forecastAge';
 
-/** Up to an hour out across a clock change, which a reply's extra day either side absorbs. */
+/** Up to an hour out across a clock change, since an entry holds no time zone. */
 function estimateToday(entry: CacheEntry, now: number): EpochDay {
   return entry.firstDay + Math.floor((now - entry.start) / DAY_MS);
 }
@@ -34,10 +36,20 @@ export function findBestEntry(
   return best?.entry;
 }
 
-export function needsRefresh(entry: CacheEntry, request: ReplyRequest, now: number): boolean {
+function isExpired({ entry, reply }: CachedReply<Endpoint>, now: number): boolean {
+  if ('fetchedAt' in reply && isForecastStale(reply, now)) return true;
   // The absolute age also expires an entry written while the phone's clock was set ahead.
-  const isExpired = Math.abs(now - entry.fetchedAt) >= ENDPOINTS[entry.endpoint].maxAgeMs;
-  return isExpired || countCoveredDays(entry, request, now) < request.dayCount;
+  return Math.abs(now - entry.fetchedAt) >= ENDPOINTS[entry.endpoint].maxAgeMs;
+}
+
+export function needsRefresh(
+  cached: CachedReply<Endpoint>,
+  request: ReplyRequest,
+  now: number,
+): boolean {
+  const firstDay = request.firstDay ?? getLocalDay(createTimeZone(cached.reply.zone), now);
+  const coveredDayCount = countCoveredDays(cached.entry, { ...request, firstDay }, now);
+  return isExpired(cached, now) || coveredDayCount < request.dayCount;
 }
 
 /** Whether `newEntry` holds every day of `entry` that is not yet past. */

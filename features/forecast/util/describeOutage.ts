@@ -1,5 +1,5 @@
-import { formatAge } from '~/lib/format';
-import { FORECAST_MAX_AGE_MS, type Endpoint, type Replies } from '../model/endpoint';
+import type { Endpoint, Replies } from '../model/endpoint';
+import { describeForecastAge, isForecastStale } from './forecastAge';
 
 const MISSING_REPLY_MESSAGES: Record<Endpoint, string> = {
   forecast: 'No forecast available offline',
@@ -22,9 +22,8 @@ export function describeOutage({ replies, failedEndpoints, isOnline, now }: Outa
     .map(endpoint => MISSING_REPLY_MESSAGES[endpoint]);
   if (!replies.forecast) return messages;
 
-  const fetchedAt = Date.parse(replies.forecast.fetchedAt);
-  const age = `updated ${formatAge(fetchedAt, now)}`;
+  const age = describeForecastAge(replies.forecast, now);
   if (!isOnline) return [`Offline · ${age}`, ...messages];
   if (failedEndpoints.includes('forecast')) return [`Couldn’t refresh · ${age}`, ...messages];
-  return now - fetchedAt > FORECAST_MAX_AGE_MS ? [`Forecast ${age}`, ...messages] : messages;
+  return isForecastStale(replies.forecast, now) ? [`Forecast ${age}`, ...messages] : messages;
 }

@@ -8,8 +8,8 @@ import { createReplyQuery } from '../createReplyQuery';
 import { createReplyCache } from '../replyCache';
 
 const TODAY = parseIsoDate('2027-01-08');
-const NOW = Date.parse('2027-01-08T10:00Z');
 const REPLIES = createTestReplies({ firstDay: TODAY, dayCount: 16 });
+const NOW = Date.parse(REPLIES.forecast.fetchedAt);
 
 /** A query for one day, `ageMs` after 16 days were cached. */
 async function createScenario(
@@ -76,4 +76,62 @@ test('a request carries the position to three decimals, and no name or id', asyn
   const { backendMock, runQuery } = await createScenario('forecast', 0, undefined, site);
   await runQuery();
   expect(backendMock).toHaveBeenCalledWith({ lat: 50.614, lon: -2.531, days: 1 });
+});
+
+/** Runs a one-day query at each of `instants`, with a backend that always answers `reply`. */
+async function countRequests(endpoint, reply, instants) {
+  const fetchReply = jest.fn(async () => reply);
+  const clock = { getNow: jest.fn() };
+  const backend = {
+    getForecast: fetchReply,
+    getTides: fetchReply,
+    getFlow: fetchReply,
+    getSunMoon: fetchReply,
+  };
+  const query = createReplyQuery(
+    { backend, clock },
+    createReplyCache(createMemoryStorage(), Infinity),
+    createSiteRequests(PIER, { dayCount: 1 }, TODAY)[endpoint],
+  );
+  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  for (const instant of instants) {
+    clock.getNow.mockReturnValue(Date.parse(instant));
+    await client.fetchQuery(query);
+  }
+  return fetchReply.mock.calls.length;
+}
+
+function createOneDayReplies(date) {
+  return createTestReplies({ firstDay: parseIsoDate(date), dayCount: 1 });
+}
+
+test('a forecast is refreshed three hours after the backend received it', async () => {
+  const reply = { ...REPLIES.forecast, fetchedAt: '2027-01-08T09:00:00.000Z' };
+  const instants = ['2027-01-08T09:55Z', '2027-01-08T12:00Z'];
+  expect(await countRequests('forecast', reply, instants)).toBe(2);
+});
+
+describe.each(['forecast', 'tides', 'flow', 'sunMoon'])('a one-day %s reply', endpoint => {
+  const replies = createOneDayReplies('2027-01-08');
+  replies.forecast.fetchedAt = '2027-01-08T23:50:00.000Z';
+
+  test('is reused until midnight', async () => {
+    const instants = ['2027-01-08T23:55Z', '2027-01-08T23:59Z'];
+    expect(await countRequests(endpoint, replies[endpoint], instants)).toBe(1);
+  });
+
+  test('is refreshed if the phone’s clock passed midnight before the backend’s', async () => {
+    const instants = ['2027-01-09T00:01Z', '2027-01-09T00:05Z'];
+    expect(await countRequests(endpoint, replies[endpoint], instants)).toBe(2);
+  });
+});
+
+test('tides are refreshed at the midnight that ends a 23-hour day', async () => {
+  const { tides } = createOneDayReplies('2027-03-28');
+  expect(await countRequests('tides', tides, ['2027-03-28T12:00Z', '2027-03-28T23:10Z'])).toBe(2);
+});
+
+test('tides are reused in the last hour of a 25-hour day', async () => {
+  const { tides } = createOneDayReplies('2027-10-31');
+  expect(await countRequests('tides', tides, ['2027-10-31T12:00Z', '2027-10-31T23:10Z'])).toBe(1);
 });
