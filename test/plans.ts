@@ -1,7 +1,6 @@
 import { buildSiteConditions, type Replies, type Site } from '~/features/forecast';
 import type { FishingWindow } from '~/features/planner/model/fishingWindow';
 import { storedPrefsSchema, type PlannerPrefs } from '~/features/planner/model/plannerPrefs';
-import { getSlackCoverage } from '~/features/planner/util/getSlackCoverage';
 import { listWindowDays } from '~/features/planner/util/listWindowDays';
 import type { DayRange } from '~/lib/time';
 import { PIER } from './marks';
@@ -27,6 +26,5 @@ export function buildTestWindowDays(
   return listWindowDays(conditions, {
     windows,
     span: { firstDay, lastDay: firstDay + dayCount - 1 },
-    slackCoverage: getSlackCoverage(site, replies.flow),
   });
 }

@@ -12,6 +12,6 @@ export * from './util/buildSiteConditions';
 export * from './util/describeStation';
 export * from './util/forecastAge';
 export * from './util/listCredits';
-export { usesFlowSlacks, usesTides } from './util/stationRules';
+export { usesTides } from './util/stationRules';
 export * from './components/OutageBanner';
 export * from './components/TideTurnRow';

@@ -18,7 +18,8 @@ export interface HourTide {
   heightM: number;
   /** Whether the water is rising or falling at the middle of the hour. */
   direction: 'flood' | 'ebb';
-  isSlack: boolean;
+  /** `null` when it depends on a flow reply that is missing or too short. */
+  isSlack: boolean | null;
   /** The day's size; `null` where there is very little tide. */
   size: TideSize | null;
   /** Up to two turns either side of the middle of the hour, in order. */

@@ -6,7 +6,7 @@ function meetsTideWish(hour: MarkHour, wish: TideWish): boolean {
   const { tide } = hour;
   if (!tide) return false;
   if (wish.kind === 'state') {
-    return wish.state === 'slack' ? tide.isSlack : tide.direction === wish.state;
+    return wish.state === 'slack' ? tide.isSlack === true : tide.direction === wish.state;
   }
 
   const middle = (hour.start + hour.end) / 2;

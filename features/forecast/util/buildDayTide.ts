@@ -7,13 +7,13 @@ import {
 import { findFirstIndex, sliceSorted } from '~/lib/sortedArray';
 import { getDailyRangeM, getHeightAt, type TideCurve } from '~/lib/tideCurve';
 import { overlapsInterval, type Interval } from '~/lib/time';
+import type { SlackSeries } from './buildSlackSeries';
 
 export interface TideSeries {
   curve: TideCurve;
   meanRangeM: number;
-  /** Both lists are in order of time. */
+  /** In order of time. */
   turns: TideTurn[];
-  slacks: Interval[];
 }
 
 export interface DayTide {
@@ -26,14 +26,20 @@ export interface DayTide {
 const NEARBY_TURNS_PER_SIDE = 2;
 
 /** `null` if the series does not cover the day. */
-export function buildDayTide(series: TideSeries, day: Interval, localNoon: number): DayTide | null {
+export function buildDayTide(
+  series: TideSeries,
+  slackSeries: SlackSeries,
+  day: Interval,
+  localNoon: number,
+): DayTide | null {
   const { curve, turns } = series;
+  const { coverage } = slackSeries;
   const rangeM = getDailyRangeM(curve, localNoon);
   if (rangeM === null) return null;
   const size = classifyTideSize(rangeM, series.meanRangeM);
   const firstTurnIndex = findFirstIndex(turns, turn => turn.time >= day.start);
   const slacks = sliceSorted(
-    series.slacks,
+    slackSeries.slacks,
     slack => slack.end > day.start,
     slack => slack.start >= day.end,
   );
@@ -45,10 +51,11 @@ export function buildDayTide(series: TideSeries, day: Interval, localNoon: numbe
     let nextIndex = firstTurnIndex;
     while ((turns[nextIndex]?.time ?? Infinity) <= middle) nextIndex += 1;
     const isRising = turns[nextIndex]?.type === 'HW' || turns[nextIndex - 1]?.type === 'LW';
+    const isSlackKnown = hour.start >= coverage.start && hour.end <= coverage.end;
     return {
       heightM,
       direction: isRising ? 'flood' : 'ebb',
-      isSlack: slacks.some(slack => overlapsInterval(slack, hour)),
+      isSlack: isSlackKnown ? slacks.some(slack => overlapsInterval(slack, hour)) : null,
       size,
       nearbyTurns: turns.slice(
         Math.max(0, nextIndex - NEARBY_TURNS_PER_SIDE),

@@ -1,9 +1,7 @@
 import type { TidesReply } from '~/contract';
 import {
   getHourLight,
-  listFlowSlacks,
   listLightPeriods,
-  listTurnSlacks,
   rateComfort,
   rateWindAgainstTide,
   selectSignificantTurns,
@@ -24,6 +22,7 @@ import type { Replies } from '../model/endpoint';
 import type { Site } from '../model/site';
 import type { SiteConditions } from '../model/siteConditions';
 import { buildDayTide, type TideSeries } from './buildDayTide';
+import { buildSlackSeries } from './buildSlackSeries';
 import {
   decodeCurve,
   decodeFlowSamples,
@@ -34,23 +33,16 @@ import {
   decodeWeather,
   getEpochHour,
 } from './decodeReplies';
-import { usesFlow, usesFlowSlacks, usesTides } from './stationRules';
+import { usesFlow, usesTides } from './stationRules';
 
-/** `slackTimes` come from a flow station; with `null`, slack is taken from the turns. */
-function buildTideSeries(
-  reply: TidesReply,
-  zone: TimeZone,
-  range: DayRange,
-  slackTimes: number[] | null,
-): TideSeries {
+function buildTideSeries(reply: TidesReply, zone: TimeZone, range: DayRange): TideSeries {
   const { meanRangeM } = reply.station;
   const curve = decodeCurve(reply.curve);
   const turns = selectSignificantTurns(
     decodeTideEvents(reply.events, range),
     time => getDailyRangeM(curve, getLocalNoon(zone, getLocalDay(zone, time))) ?? meanRangeM,
   );
-  const slacks = slackTimes ? listFlowSlacks(slackTimes) : listTurnSlacks(turns);
-  return { curve, meanRangeM, turns, slacks };
+  return { curve, meanRangeM, turns };
 }
 
 /** Joins whichever replies have arrived into rated hours; `null` until the first one has. */
@@ -66,10 +58,11 @@ export function buildSiteConditions(
   const flowReply = replies.flow && usesFlow(site, replies.flow) ? replies.flow : null;
   const flowByHour = decodeFlowSamples(flowReply?.samples ?? [], range);
   const flowSlacks = decodeFlowSlacks(flowReply?.events ?? [], range);
-  const slackTimes = flowReply && usesFlowSlacks(site, flowReply) ? flowSlacks : null;
 
   const tidesReply = replies.tides && usesTides(site, replies.tides) ? replies.tides : null;
-  const tideSeries = tidesReply && buildTideSeries(tidesReply, zone, range, slackTimes);
+  const tideSeries = tidesReply && buildTideSeries(tidesReply, zone, range);
+  const turns = tideSeries?.turns ?? [];
+  const slackSeries = buildSlackSeries(site, replies.flow, { turns, flowSlacks });
 
   const weatherByHour = decodeWeather(replies.forecast?.hours ?? [], range);
   const skyDays = decodeSkyDays(replies.sunMoon?.days ?? [], range);
@@ -78,7 +71,8 @@ export function buildSiteConditions(
   const buildDay = (day: EpochDay): MarkDay => {
     const interval = getDayInterval(zone, day);
     const sky = skyByDay.get(day)?.sky ?? null;
-    const tide = tideSeries && buildDayTide(tideSeries, interval, getLocalNoon(zone, day));
+    const tide =
+      tideSeries && buildDayTide(tideSeries, slackSeries, interval, getLocalNoon(zone, day));
     const lightPeriods = [day - 1, day, day + 1]
       .flatMap(nearbyDay => skyByDay.get(nearbyDay)?.periods ?? [])
       .filter(period => overlapsInterval(period, interval));
@@ -122,7 +116,7 @@ export function buildSiteConditions(
     days: listDays(range).map(buildDay),
     hasFlow: flowReply !== null,
     curve: tideSeries?.curve ?? null,
-    turns: tideSeries?.turns ?? [],
+    turns,
     flowSlacks,
     skyDays,
   };

@@ -8,7 +8,6 @@ import { usePlannerPrefs } from '../store/prefsStore';
 import { useFishingWindows } from '../store/windowsTable';
 import { buildPlan, type Plan } from '../util/buildPlan';
 import { getDataStatus, type DataStatus } from '../util/getDataStatus';
-import { getSlackCoverage } from '../util/getSlackCoverage';
 import { listWindowDays } from '../util/listWindowDays';
 import { getForecastOptions, getPlanSpan } from '../util/planSpan';
 import { toWish } from '../util/toWish';
@@ -29,15 +28,14 @@ export function useMarkPlan(mark: Mark): MarkPlan {
   const now = useNow();
   const utcToday = useUtcToday();
   const forecast = useSiteForecast(mark, getForecastOptions(prefs.trip, utcToday));
-  const { conditions, replies } = forecast;
+  const { conditions } = forecast;
   const today = forecast.today ?? utcToday;
 
   const span = useMemo(() => getPlanSpan(prefs.trip, today), [prefs.trip, today]);
-  const windowDays = useMemo(() => {
-    if (!conditions) return [];
-    const slackCoverage = getSlackCoverage(mark, replies.flow);
-    return listWindowDays(conditions, { windows, span, slackCoverage });
-  }, [conditions, mark, replies.flow, windows, span]);
+  const windowDays = useMemo(
+    () => (conditions ? listWindowDays(conditions, { windows, span }) : []),
+    [conditions, windows, span],
+  );
   const plan = useMemo(() => buildPlan(windowDays, prefs, now), [windowDays, prefs, now]);
 
   const dataStatus = getDataStatus(mark, forecast, plan, toWish(prefs));

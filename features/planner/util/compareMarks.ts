@@ -5,7 +5,6 @@ import { getDistanceKm } from '~/lib/geo';
 import type { EpochDay } from '~/lib/time';
 import type { ComparisonOrder, MarkComparison } from '../model/comparison';
 import type { WindowDraft } from '../model/fishingWindow';
-import { getSlackCoverage } from './getSlackCoverage';
 import { listWindowDays } from './listWindowDays';
 import { planDay } from './planDay';
 import { findPeakWeather } from './summarizeWeather';
@@ -26,7 +25,6 @@ export function buildComparison(
   const options = {
     windows: [fishingWindow],
     span: { firstDay: day, lastDay: day },
-    slackCoverage: getSlackCoverage(mark, replies.flow),
   };
   const [windowDay] = conditions ? listWindowDays(conditions, options) : [];
   const windowHours = windowDay?.hours ?? [];

@@ -33,14 +33,12 @@ export interface WindowDayOptions {
   windows: readonly WindowDraft[];
   /** The conditions must also hold the day after it. */
   span: DaySpan;
-  /** From `getSlackCoverage`. */
-  slackCoverage: Interval;
 }
 
 /** One element for each day of the span on which a window starts. */
 export function listWindowDays(
   { days, zone }: SiteConditions,
-  { windows, span, slackCoverage }: WindowDayOptions,
+  { windows, span }: WindowDayOptions,
 ): WindowDay[] {
   function buildWindowDay({ day, end }: MarkDay, index: number): WindowDay | null {
     if (!containsDay(span, day)) return null;
@@ -57,9 +55,7 @@ export function listWindowDays(
     const hasData = {
       tide: hours.every(hour => hour.tide !== null),
       light: hours.every(hour => hour.light !== null),
-      slack: hours.every(
-        hour => hour.start >= slackCoverage.start && hour.end <= slackCoverage.end,
-      ),
+      slack: hours.every(({ tide }) => tide !== null && tide.isSlack !== null),
     };
     return { day, hours, markDays, hasData };
   }

@@ -76,9 +76,13 @@ test('a day beyond the saved curve has no tide', () => {
 describe('slack', () => {
   const TURN_SLACK_HOURS = [2, 3, 8, 9, 14, 15, 20, 21];
 
+  function createSlack(time) {
+    return { time, type: 'slack', speedKn: 0 };
+  }
+
   function listSlackHours(flowDistanceKm, site) {
     const replies = createReplies();
-    const events = [{ time: '2027-01-09T05:20:00.000Z', type: 'slack', speedKn: 0 }];
+    const events = ['2027-01-08T23:10Z', '2027-01-09T05:20Z', '2027-01-10T00:30Z'].map(createSlack);
     const flow = { ...setDistance(replies.flow, flowDistanceKm), events };
     return listClockHours(buildDay({ ...replies, flow }, site), hour => hour.tide.isSlack);
   }
@@ -97,6 +101,17 @@ describe('slack', () => {
 
   test('comes from the turns when flow is turned off', () => {
     expect(listSlackHours(1, { flowStationId: NO_FLOW_STATION })).toEqual(TURN_SLACK_HOURS);
+  });
+
+  test('is unknown past the last event of the flow station in use', () => {
+    const replies = createReplies();
+    const events = ['2027-01-08T23:10Z', '2027-01-09T05:20Z'].map(createSlack);
+    const flow = { ...setDistance(replies.flow, 1), events };
+    expect(buildDay({ ...replies, flow }).hours[11].tide.isSlack).toBeNull();
+  });
+
+  test('is unknown until the flow reply says whether a station is near', () => {
+    expect(buildDay({ ...createReplies(), flow: undefined }).hours[3].tide.isSlack).toBeNull();
   });
 });
 
