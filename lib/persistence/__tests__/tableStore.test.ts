@@ -55,6 +55,21 @@ test('a failed write is reported and not published', async () => {
   expect(getTexts(table)).toEqual([]);
 });
 
+test.each([
+  ['page', 'youngflood.notes:2'],
+  ['manifest', MANIFEST_KEY],
+])('a failed write of the %s leaves storage as it was', async (_name, failingKey) => {
+  const values = { [MANIFEST_KEY]: ONE_PAGE_MANIFEST, [FIRST_PAGE_KEY]: '[{"text":"saved"}]' };
+  const storage = createMemoryStorage(values);
+  const table = await loadTable({
+    ...storage,
+    setItem: (key, value) =>
+      key === failingKey ? Promise.reject(new Error('disk full')) : storage.setItem(key, value),
+  });
+  await expect(appendTexts(table, 'a')).rejects.toThrow(StorageWriteError);
+  expect(Object.fromEntries(storage.values)).toEqual(values);
+});
+
 test('after a failed read, writes are refused', async () => {
   const storage = createMemoryStorage();
   jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));

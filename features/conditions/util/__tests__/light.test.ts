@@ -46,6 +46,18 @@ test('dusk is every hour that overlaps 60 minutes before sunset to 30 after civi
   expect(listHoursWith('dusk', winterDay)).toEqual([15, 16, 17]);
 });
 
+test.each([
+  ['dawn', 6.5, 9],
+  ['dusk', 15, 17.5],
+])('with twilight from 7 to 8 and from 16 to 17, %s runs from %d to %d', (kind, start, end) => {
+  const sky = createSky({ civilDawn: 7, sunrise: 8, sunset: 16, civilDusk: 17 });
+  expect(listLightPeriods(sky)).toContainEqual({
+    kind,
+    start: start * HOUR_MS,
+    end: end * HOUR_MS,
+  });
+});
+
 test('daylight goes by the middle of the hour', () => {
   expect(listHoursWith('daylight', winterDay)).toEqual([8, 9, 10, 11, 12, 13, 14, 15]);
 });

@@ -39,6 +39,13 @@ test.each([
   expect(rateHour({ windKn: 5, gustKn }).rating).toBe(expectedRating);
 });
 
+test.each([
+  [0.804, 'settled'],
+  [0.806, 'mixed'],
+])('a swell of %d m is rounded to 0.01 m and is %s', (swellM, expectedRating) => {
+  expect(rateHour({ swellM }).rating).toBe(expectedRating);
+});
+
 test('a gust below the wind is replaced by the wind', () => {
   expect(rateHour({ windKn: 14, gustKn: 9 }).gustKn).toBe(14);
 });

@@ -107,6 +107,13 @@ test('a reply is still returned when storage has no room for it', async () => {
   expect((await cache.writeReply(createRequests().tides, REPLY, NOW)).reply).toBe(REPLY);
 });
 
+test('a list request does not evict a pinned site from full storage', async () => {
+  const cache = await loadCache(createMemoryStorage({}, { maxTotalBytes: 1.5 * REPLY_CHARS }));
+  await openSite(cache);
+  await cache.writeReply(createRequests({ lat: 20 }, { dayCount: 1 }).tides, REPLY, NOW + 1);
+  expect(await hasSite(cache)).toBe(true);
+});
+
 test('a write of user data to full storage evicts cached replies, pinned ones too', async () => {
   const storage = createMemoryStorage({}, { maxTotalBytes: 1.5 * REPLY_CHARS });
   const cache = await loadCache(storage);

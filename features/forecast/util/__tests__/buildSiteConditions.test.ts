@@ -73,6 +73,18 @@ test('a day beyond the saved curve has no tide', () => {
   ).toBeNull();
 });
 
+test.each([
+  ['an ebb to the west', -3, 'steep'],
+  ['a flood to the east', 3, null],
+])('a westerly 18 kn gust over %s of %d kn gives the box %p', (_name, speedKn, expectedBox) => {
+  const replies = createReplies({
+    getWeather: () => ({ windMs: 5, gustMs: 9.26, windDirDeg: 270 }),
+  });
+  const samples = replies.flow.samples.map(sample => ({ ...sample, speedKn }));
+  const [hour] = buildDay({ ...replies, flow: { ...replies.flow, samples } }).hours;
+  expect(hour.windAgainstTide).toBe(expectedBox);
+});
+
 describe('slack', () => {
   const TURN_SLACK_HOURS = [2, 3, 8, 9, 14, 15, 20, 21];
 
