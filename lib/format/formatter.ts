@@ -7,7 +7,7 @@ import {
   type WindUnit,
 } from '../units';
 import { formatMinuteOfDay } from './date';
-import { createQuantityFormat } from './quantity';
+import { createQuantityFormat, createRainFormat } from './quantity';
 
 export interface FormatterOptions {
   units: UnitSystem;
@@ -40,7 +40,7 @@ export function createFormatter({ units, windUnit, uses24HourClock }: FormatterO
   return {
     height: createQuantityFormat(system.height),
     temperature: createQuantityFormat(system.temperature),
-    rain: createQuantityFormat(system.rain),
+    rain: createRainFormat(system.rain),
     pressure: createQuantityFormat(system.pressure),
     length: createQuantityFormat(system.length),
     weight: createQuantityFormat(system.weight),

@@ -4,6 +4,7 @@ import type { Unit } from '../units';
 export const MISSING_VALUE = '–';
 
 const MINUS_SIGN = '−';
+const TRACE = 'trace';
 
 type OptionalValue = number | null | undefined;
 
@@ -38,4 +39,23 @@ export function createQuantityFormat(unit: Unit): QuantityFormat {
   }
 
   return { symbol, convert, formatNumber, format };
+}
+
+/** Rain that rounds to zero is a "trace", so that a wet hour never reads as dry. */
+export function createRainFormat(unit: Unit): QuantityFormat {
+  const quantity = createQuantityFormat(unit);
+
+  function isTrace(value: OptionalValue, decimals = unit.decimals): boolean {
+    return (
+      typeof value === 'number' && value > 0 && roundTo(quantity.convert(value), decimals) === 0
+    );
+  }
+
+  return {
+    ...quantity,
+    formatNumber: (value, decimals) =>
+      isTrace(value, decimals) ? TRACE : quantity.formatNumber(value, decimals),
+    format: (value, decimals) =>
+      isTrace(value, decimals) ? TRACE : quantity.format(value, decimals),
+  };
 }

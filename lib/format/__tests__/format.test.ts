@@ -11,6 +11,8 @@ test.each([
   ['wind', 5, '10 kn', '11 mph'],
   ['temperature', 0, '0°C', '32°F'],
   ['rain', 2.54, '2.5 mm', '0.10 in'],
+  ['rain', 0.1, '0.1 mm', 'trace'],
+  ['rain', 0, '0.0 mm', '0.00 in'],
   ['pressure', 1013.25, '1013 hPa', '29.92 inHg'],
   ['length', 61, '61 cm', '24 in'],
   ['weight', 1, '1.0 kg', '2.2 lb'],
