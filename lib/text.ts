@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00a0';
+
 /** Letters that Unicode decomposition leaves alone, as a searcher without them types them. */
 const LETTER_FOLDS: Record<string, string> = {
   ø: 'o',
@@ -48,4 +50,12 @@ export function isWithinOneEdit(first: string, second: string): boolean {
 /** "1 mark", "1,200 marks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the details that are present. */
+export function joinDetails(
+  details: readonly (string | false | null | undefined)[],
+  separator = ' · ',
+): string {
+  return details.filter(Boolean).join(separator);
 }

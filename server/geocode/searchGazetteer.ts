@@ -1,5 +1,6 @@
 import type { Place } from '~/contract/geocode';
 import { getDistanceKm, type Position } from '~/lib/geo';
+import { joinDetails } from '~/lib/text';
 import { getCountryName, getCountyName, getStateName } from '~/server/gazetteer/regions';
 import { takeDistinct } from '~/server/util/takeDistinct';
 import { toSearchKey } from './searchKey';
@@ -25,7 +26,7 @@ function describeRegion(place: GazetteerPlace, results: readonly GazetteerPlace[
   const hasNamesake = results.some(
     other => other !== place && other.name === place.name && getStateName(other) === stateName,
   );
-  return [hasNamesake ? getCountyName(place) : undefined, stateName].filter(Boolean).join(', ');
+  return joinDetails([hasNamesake ? getCountyName(place) : undefined, stateName], ', ');
 }
 
 export function searchGazetteer(text: string): Place[] {

@@ -1,5 +1,6 @@
+import { NO_BREAK_SPACE } from '~/lib/text';
+
 const LINE_BREAKS_AND_CONTROLS = /[\p{Cc}\u2028\u2029]+/u;
-const NO_BREAK_SPACE = '\u00a0';
 
 /** Trims `text` and joins its lines with single spaces. Spacing within a line is kept. */
 export function toSingleLine(text: string): string {

@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Banner, Card, ListRow, Skeleton, Text } from '~/components/ui';
 import type { Place } from '~/contract';
+import { joinDetails } from '~/lib/text';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 
 export interface PlaceResultsProps {
@@ -36,7 +37,7 @@ export function PlaceResults({ placeName, onPick }: PlaceResultsProps) {
           key={`${place.name} ${place.lat} ${place.lon}`}
           icon={MapPin}
           title={place.name}
-          description={[place.region, place.country].filter(Boolean).join(', ')}
+          description={joinDetails([place.region, place.country], ', ')}
           onPress={() => onPick(place)}
         />
       ))}

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 import { PressableCard, Skeleton, Text, TextColumn } from '~/components/ui';
 import { useFormatter } from '~/features/settings';
-import { formatCount } from '~/lib/text';
+import { formatCount, joinDetails } from '~/lib/text';
 import type { MarkComparison } from '../model/comparison';
 import { FILL_LABELS } from '../model/plannerDay';
-import { joinDetails } from '../util/joinDetails';
 import { toTimelineSession, type TimelineSession } from '../util/toTimelineSession';
 import { ComparisonStats } from './ComparisonStats';
 import { FillRing } from './FillRing';

@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Stat } from '~/components/ui';
 import { useFormatter } from '~/features/settings';
 import { MISSING_VALUE } from '~/lib/format';
+import { joinDetails } from '~/lib/text';
 import type { TimeZone } from '~/lib/timeZone';
 import type { MarkComparison } from '../model/comparison';
 import { usePlannerPrefs } from '../store/prefsStore';
@@ -10,7 +11,6 @@ import {
   describeSizeOfHours,
   describeTideDirections,
 } from '../util/describeTide';
-import { joinDetails } from '../util/joinDetails';
 import {
   describeShoreWinds,
   describeSwellDetail,

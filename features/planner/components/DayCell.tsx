@@ -3,9 +3,9 @@ import { Text } from '~/components/ui';
 import { describeMoonPhase } from '~/features/conditions';
 import { formatDay } from '~/lib/format';
 import { mergeClasses } from '~/lib/mergeClasses';
+import { joinDetails } from '~/lib/text';
 import type { EpochDay } from '~/lib/time';
 import { FILL_LABELS, type PlannerDay } from '../model/plannerDay';
-import { joinDetails } from '../util/joinDetails';
 import { FILL_RING_SIZE, FillRing, RING_LABEL_MAX_SCALE } from './FillRing';
 import { MoonGlyph } from './MoonGlyph';
 

@@ -3,9 +3,9 @@ import type { TidesReply } from '~/contract';
 import { describeStation, describeTideStation, usesTides, type Site } from '~/features/forecast';
 import { useFormatter } from '~/features/settings';
 import { describeForeignTimeZone, type Formatter } from '~/lib/format';
+import { joinDetails } from '~/lib/text';
 import { getLocalNoon, type TimeZone } from '~/lib/timeZone';
 import type { PlannerDay } from '../model/plannerDay';
-import { joinDetails } from '../util/joinDetails';
 
 function describeTideSource(site: Site, tides: TidesReply, formatter: Formatter): string {
   return usesTides(site, tides)

@@ -1,8 +1,8 @@
+import { joinDetails } from '~/lib/text';
 import { getMinuteOfDay } from '~/lib/timeZone';
 import type { PlannerDay } from '../model/plannerDay';
 import { describeNearestTurns, describeSizeOfHours, type DescriptionContext } from './describeTide';
 import { describeClockRange } from './describeWindow';
-import { joinDetails } from './joinDetails';
 import { mergeAdjacentHours } from './mergeAdjacentHours';
 
 /** "15:00–19:00 · HW 19:34 · Springs". */

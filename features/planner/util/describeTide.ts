@@ -7,11 +7,10 @@ import {
   type Wish,
 } from '~/features/conditions';
 import type { Formatter } from '~/lib/format';
+import { NO_BREAK_SPACE } from '~/lib/text';
 import { overlapsInterval, type Interval } from '~/lib/time';
 import type { TimeZone } from '~/lib/timeZone';
 import { mergeAdjacentHours } from './mergeAdjacentHours';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export interface DescriptionContext {
   wish: Wish;

@@ -3,7 +3,7 @@ import { classifyShoreWind, type MarkHour } from '~/features/conditions';
 import type { Mark } from '~/features/mark';
 import type { Formatter } from '~/lib/format';
 import { fromCompassPoint, toCompassPoint } from '~/lib/geo';
-import { joinDetails } from './joinDetails';
+import { joinDetails } from '~/lib/text';
 
 /** The forecast hour in which `field` is highest; `null` if no hour has a value for it. */
 export function findPeakWeather(

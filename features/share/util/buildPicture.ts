@@ -11,6 +11,7 @@ import {
   type TextStyle,
 } from '~/features/timeline';
 import { formatDay } from '~/lib/format';
+import { joinDetails } from '~/lib/text';
 import { PALETTES } from '~/lib/theme/palette';
 import type { EpochDay } from '~/lib/time';
 import type { PictureOptions, SharePicture } from '../model/picture';
@@ -50,7 +51,7 @@ export function buildPicture(input: PictureInput, options: PictureOptions): Shar
   const text = describePicture(input, conditions.zone, days[0], options.hidesName);
 
   const bands = days.map(day => ({
-    heading: [formatDay(day.day, 'full'), describeTideSize(day)].filter(Boolean).join(' · '),
+    heading: joinDetails([formatDay(day.day, 'full'), describeTideSize(day)]),
     scene: buildScene({
       conditions: { ...conditions, days: [day] },
       layout: createLayout(

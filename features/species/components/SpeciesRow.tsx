@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, PressableCard, Text, TextColumn } from '~/components/ui';
 import { mergeClasses } from '~/lib/mergeClasses';
+import { joinDetails } from '~/lib/text';
 import type { SpeciesItem } from '../model/guideList';
 import { SHORT_SEASON_LABELS } from '../model/labels';
 import { capitalizeName } from '../util/names';
@@ -32,7 +33,7 @@ export const SpeciesRow = memo(function SpeciesRow({
   ];
   return (
     <PressableCard
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinDetails(labelParts, ', ')}
       className={mergeClasses(
         'mb-2 flex-row items-center gap-3 px-3 py-2.5',
         isSelected && 'border-primary bg-accent',
