@@ -2,6 +2,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const MINUTES_PER_DAY = 24 * 60;
+export const DAYS_PER_WEEK = 7;
 
 /** A calendar date as the number of days since 1970-01-01. It has no time zone. */
 export type EpochDay = number;
@@ -16,6 +17,11 @@ export interface Interval {
 export interface DayRange {
   firstDay: EpochDay;
   dayCount: number;
+}
+
+/** The UTC date that holds `time`. */
+export function toEpochDay(time: number): EpochDay {
+  return Math.floor(time / DAY_MS);
 }
 
 export function parseIsoDate(isoDate: string): EpochDay {

@@ -1,5 +1,5 @@
 import type { Zone } from '~/contract';
-import { DAY_MS, HOUR_MS, MINUTE_MS, type EpochDay, type Interval } from './time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toEpochDay, type EpochDay, type Interval } from './time';
 
 /** A zone's UTC offsets as numbers, so conversions need neither `Intl` nor the phone's zone data. */
 export interface TimeZone {
@@ -28,6 +28,10 @@ export function getOffsetMs(zone: TimeZone, time: number): number {
   return offsetMs;
 }
 
+export function getPhoneOffsetMs(time: number): number {
+  return -new Date(time).getTimezoneOffset() * MINUTE_MS;
+}
+
 /** Shifts `time` so that its UTC fields read as the zone's wall clock. */
 export function toWallTime(zone: TimeZone, time: number): number {
   return time + getOffsetMs(zone, time);
@@ -47,7 +51,7 @@ export function fromWallTime(zone: TimeZone, wallTime: number): number {
 }
 
 export function getLocalDay(zone: TimeZone, time: number): EpochDay {
-  return Math.floor(toWallTime(zone, time) / DAY_MS);
+  return toEpochDay(toWallTime(zone, time));
 }
 
 export function getMinuteOfDay(zone: TimeZone, time: number): number {

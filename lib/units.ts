@@ -20,6 +20,11 @@ export interface Unit {
   decimals: number;
 }
 
+/** Converts a `value` in `unit` to the data model's unit. */
+export function convertFromUnit(value: number, unit: Unit): number {
+  return (value - (unit.offset ?? 0)) / unit.scale;
+}
+
 const METRIC_UNITS = {
   /** From metres. */
   height: { symbol: 'm', scale: 1, decimals: 1 },

@@ -1,5 +1,5 @@
 import { MAX_FORECAST_DAYS } from '~/contract';
-import { DAY_MS, parseIsoDate } from '~/lib/time';
+import { parseIsoDate, toEpochDay } from '~/lib/time';
 import {
   createFlowReply,
   createForecastReply,
@@ -20,7 +20,7 @@ export function answerRequest(url: string): Promise<Pick<Response, 'ok' | 'statu
   const { pathname, searchParams } = new URL(url);
   const from = searchParams.get('from');
   const reply = REPLY_FACTORIES[pathname]?.({
-    firstDay: from === null ? Math.floor(Date.now() / DAY_MS) : parseIsoDate(from),
+    firstDay: from === null ? toEpochDay(Date.now()) : parseIsoDate(from),
     dayCount: Number(searchParams.get('days') ?? MAX_FORECAST_DAYS),
   });
   return Promise.resolve({

@@ -1,13 +1,12 @@
 import { normalizeDegrees, type Position } from '~/lib/geo';
 import { clamp, roundTo } from '~/lib/math';
 import { HOUR_MS } from '~/lib/time';
+import { KNOTS_PER_METRE_PER_SECOND } from '~/lib/units';
 import type { WeatherField } from '~/server/forecast/weatherSource';
 import { getNoise, getRandomFraction } from './noise';
 import { getDiurnalCycle, getMeanAirTempC, getSeaTempC } from './sampleClimate';
 
 export type SampleHour = Record<WeatherField, number | null>;
-
-export const METRES_PER_SECOND_PER_KNOT = 1852 / 3600;
 
 /** Under two days, so that the free tier's span holds both a calm and a front. */
 const FRONT_PERIOD_HOURS = 43;
@@ -55,8 +54,8 @@ export function getSampleHour(
     rainMm: roundTo(Math.max(0, 6 * (rainPotential - 0.42)), 1),
     rainProbPct: Math.round(clamp(190 * (rainPotential - 0.12), 0, 100)),
     tempC: roundTo(getMeanAirTempC(position, time) + tempAnomalyC, 1),
-    windMs: windKn * METRES_PER_SECOND_PER_KNOT,
-    gustMs: gustKn * METRES_PER_SECOND_PER_KNOT,
+    windMs: windKn / KNOTS_PER_METRE_PER_SECOND,
+    gustMs: gustKn / KNOTS_PER_METRE_PER_SECOND,
     windDirDeg: Math.round(normalizeDegrees(windDirDeg)),
     swellM: 0.45 + 0.15 * getVariation('swell', 20) + 0.8 * recent + 2.8 * recent ** 2,
     swellPeriodS: roundTo(7 + 1.5 * getVariation('swell', 33) + 3 * recent, 1),

@@ -1,17 +1,13 @@
 import { hourForecastSchema } from '~/contract/forecast';
 import { MAX_FORECAST_DAYS } from '~/contract/query';
 import type { Position } from '~/lib/geo';
-import { DAY_MS, HOUR_MS } from '~/lib/time';
+import { DAY_MS, HOUR_MS, toEpochDay } from '~/lib/time';
+import { KNOTS_PER_METRE_PER_SECOND } from '~/lib/units';
 import { createHourlySeries } from '~/server/forecast/hourlySeries';
 import type { WeatherFields, WeatherSource } from '~/server/forecast/weatherSource';
 import type { Clock } from '~/server/http/endpoint';
 import { listTimes } from '~/server/util/time';
-import {
-  getSampleHour,
-  getStorminess,
-  METRES_PER_SECOND_PER_KNOT,
-  type SampleHour,
-} from './sampleHour';
+import { getSampleHour, getStorminess, type SampleHour } from './sampleHour';
 
 export const WEATHER_SCENARIOS = [
   'changeable',
@@ -29,8 +25,8 @@ const FIELDS = hourForecastSchema.keyof().exclude(['time']).options;
 
 function getSteadyWind(speedKn: number): Partial<SampleHour> {
   return {
-    windMs: speedKn * METRES_PER_SECOND_PER_KNOT,
-    gustMs: speedKn * METRES_PER_SECOND_PER_KNOT,
+    windMs: speedKn / KNOTS_PER_METRE_PER_SECOND,
+    gustMs: speedKn / KNOTS_PER_METRE_PER_SECOND,
     windDirDeg: 270,
     swellM: 0.4,
   };
@@ -71,7 +67,7 @@ export function createSampleWeatherSource(
       if (scenario === 'down') return Promise.resolve(null);
 
       const now = getNow();
-      const start = (Math.floor(now / DAY_MS) - 2) * DAY_MS;
+      const start = (toEpochDay(now) - 2) * DAY_MS;
       const times = listTimes({ start, end: now + (MAX_FORECAST_DAYS + 1) * DAY_MS }, HOUR_MS);
       const hours = times.map(time => getScenarioHour(scenario, position, time));
       const fields: WeatherFields = {};

@@ -2,8 +2,8 @@ import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { lightFormat } from 'date-fns/lightFormat';
-import { DAY_MS, MINUTE_MS, type EpochDay } from '../time';
-import { getOffsetMs, type TimeZone } from '../timeZone';
+import { DAY_MS, MINUTE_MS, toEpochDay, type EpochDay } from '../time';
+import { getOffsetMs, getPhoneOffsetMs, type TimeZone } from '../timeZone';
 
 const DATE_PATTERNS = {
   /** Sat */
@@ -26,7 +26,7 @@ export function toCalendarDate(day: EpochDay): Date {
 }
 
 export function fromCalendarDate(date: Date): EpochDay {
-  return Math.floor(date.getTime() / DAY_MS);
+  return toEpochDay(date.getTime());
 }
 
 export function formatDay(day: EpochDay, style: keyof typeof DATE_PATTERNS): string {
@@ -55,8 +55,7 @@ export function formatTimeZone(zone: TimeZone, time: number): string {
 
 /** "Times in Sydney, UTC+11"; `null` if the zone's clock agrees with the phone's at `time`. */
 export function describeForeignTimeZone(zone: TimeZone, time: number): string | null {
-  const phoneOffsetMs = -new Date(time).getTimezoneOffset() * MINUTE_MS;
-  return getOffsetMs(zone, time) === phoneOffsetMs
+  return getOffsetMs(zone, time) === getPhoneOffsetMs(time)
     ? null
     : `Times in ${formatTimeZone(zone, time)}`;
 }

@@ -1,5 +1,5 @@
 import type { Station as StationRecord } from '@neaps/tide-database';
-import { DAY_MS, type EpochDay } from '~/lib/time';
+import { DAY_MS, toEpochDay, type EpochDay } from '~/lib/time';
 import { DAY_MARGIN_MS, getDaySamples, SAMPLE_STEP_MS } from './daySamples';
 import { interpolateSamples } from './interpolateSamples';
 
@@ -34,7 +34,7 @@ export function createHarmonicSeries(
   }
 
   function getLocalCurve(time: number): Curve {
-    const day = Math.floor(time / DAY_MS);
+    const day = toEpochDay(time);
     let curve = curvesByDay.get(day);
     if (!curve) {
       curve = createDayCurve(day);

@@ -1,6 +1,13 @@
 import type { Zone } from '~/contract/common';
 import type { SpanQuery } from '~/contract/query';
-import { DAY_MS, MINUTE_MS, parseIsoDate, type DayRange, type Interval } from '~/lib/time';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  parseIsoDate,
+  toEpochDay,
+  type DayRange,
+  type Interval,
+} from '~/lib/time';
 import { createTimeZone, getDayStart, type TimeZone } from '~/lib/timeZone';
 import { padInterval } from '~/server/util/time';
 import { findZone } from './findZone';
@@ -27,7 +34,7 @@ export function resolveLocalSpan(
   const { zoneName, countryCode } = findZone(query);
   const requestedDay =
     query.from === undefined
-      ? Math.floor((now + getOffsetMinutes(zoneName, now) * MINUTE_MS) / DAY_MS)
+      ? toEpochDay(now + getOffsetMinutes(zoneName, now) * MINUTE_MS)
       : parseIsoDate(query.from);
   const firstDay = requestedDay - paddingDays;
   const endDay = requestedDay + query.days + paddingDays;

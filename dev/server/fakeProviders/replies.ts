@@ -1,9 +1,9 @@
 /** Bodies in the providers' formats, with constant values, as they answer the backend's queries. */
-import { DAY_MS, HOUR_MS, toIsoInstant } from '~/lib/time';
+import { DAY_MS, HOUR_MS, toEpochDay, toIsoInstant } from '~/lib/time';
 import { listTimes, SECOND_MS } from '~/server/util/time';
 
 function buildOpenMeteoReply(now: number, columns: Record<string, [value: number, unit: string]>) {
-  const start = (Math.floor(now / DAY_MS) - 1) * DAY_MS;
+  const start = (toEpochDay(now) - 1) * DAY_MS;
   const times = listTimes({ start, end: start + 17 * DAY_MS }, HOUR_MS);
   const units: Record<string, string> = { time: 'unixtime' };
   const hourly: Record<string, number[]> = { time: times.map(time => time / SECOND_MS) };

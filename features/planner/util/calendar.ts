@@ -2,11 +2,9 @@ import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { fromCalendarDate, toCalendarDate } from '~/lib/format';
-import { listDays, type EpochDay } from '~/lib/time';
+import { DAYS_PER_WEEK, listDays, type EpochDay } from '~/lib/time';
 import { ALL_WEEKDAYS } from '../model/fishingWindow';
 import type { DaySpan } from '../model/trip';
-
-const DAYS_PER_WEEK = ALL_WEEKDAYS.length;
 
 export function getWeekday(day: EpochDay): number {
   return toCalendarDate(day).getDay();

@@ -1,6 +1,5 @@
+import { DAYS_PER_WEEK } from '~/lib/time';
 import type { BillingPeriod, PlusOffer } from '~/services/billing';
-
-const DAYS_PER_WEEK = 7;
 
 /** The stores report a 7-day trial as one week. */
 function convertWeeksToDays(period: BillingPeriod): BillingPeriod {

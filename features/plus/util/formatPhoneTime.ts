@@ -1,10 +1,11 @@
 import { formatDay, type Formatter } from '~/lib/format';
-import { DAY_MS, MINUTE_MS } from '~/lib/time';
+import { toEpochDay } from '~/lib/time';
+import { getPhoneOffsetMs } from '~/lib/timeZone';
 
 /** A subscription belongs to no mark, so its dates are in the phone's time zone. */
 export function formatPhoneDate(time: number, style: 'long' | 'full'): string {
-  const localTime = time - new Date(time).getTimezoneOffset() * MINUTE_MS;
-  return formatDay(Math.floor(localTime / DAY_MS), style);
+  const localTime = time + getPhoneOffsetMs(time);
+  return formatDay(toEpochDay(localTime), style);
 }
 
 /** "Friday 15 January at 10:30". */

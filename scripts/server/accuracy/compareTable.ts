@@ -1,6 +1,6 @@
 import { flowReplySchema } from '~/contract/flow';
 import { tidesReplySchema } from '~/contract/tides';
-import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoDate } from '~/lib/time';
+import { HOUR_MS, MINUTE_MS, toEpochDay, toIsoDate } from '~/lib/time';
 import { createFlowEndpoint } from '~/server/flow/flowEndpoint';
 import { getStationRecord } from '~/server/station/stationCatalog';
 import { getChartDatum } from '~/server/tides/chartDatum';
@@ -35,12 +35,12 @@ function toComparable(event: PublishedTable['events'][number], datumM = 0): Comp
 
 /** Queries by position, as the app does, so that the choice of station is measured too. */
 async function predictEvents(table: PublishedTable, start: number, end: number) {
-  const firstDay = Math.floor(start / DAY_MS);
+  const firstDay = toEpochDay(start);
   const parameters = {
     lat: [String(table.lat)],
     lon: [String(table.lon)],
     from: [toIsoDate(firstDay)],
-    days: [String(Math.floor(end / DAY_MS) - firstDay + 1)],
+    days: [String(toEpochDay(end) - firstDay + 1)],
   };
   const createEndpoint = table.kind === 'tide' ? createTidesEndpoint : createFlowEndpoint;
   const replySchema = table.kind === 'tide' ? tidesReplySchema : flowReplySchema;

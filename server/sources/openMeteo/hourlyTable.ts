@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { HOUR_MS } from '~/lib/time';
+import { convertFromUnit, UNITS_BY_SYSTEM, UNITS_BY_WIND_UNIT, type Unit } from '~/lib/units';
 import { UpstreamError } from '~/server/sources/upstream/upstreamError';
 import { SECOND_MS } from '~/server/util/time';
 
@@ -32,13 +33,13 @@ const replySchema = z.preprocess(
 );
 
 /** Units are read from the reply, so a server that ignores the requested ones cannot mislead. */
-const UNIT_CONVERSIONS = new Map<string, (value: number) => number>([
-  ['km/h', speed => speed / 3.6],
-  ['mp/h', speed => speed * 0.44704],
-  ['kn', speed => (speed * 1852) / 3600],
-  ['°F', temperature => (temperature - 32) / 1.8],
-  ['inch', depth => depth * 25.4],
-  ['ft', height => height * 0.3048],
+const UNITS_BY_SYMBOL = new Map<string, Unit>([
+  ['km/h', UNITS_BY_WIND_UNIT['km/h']],
+  ['mp/h', UNITS_BY_WIND_UNIT.mph],
+  ['kn', UNITS_BY_WIND_UNIT.kn],
+  ['°F', UNITS_BY_SYSTEM.imperial.temperature],
+  ['inch', UNITS_BY_SYSTEM.imperial.rain],
+  ['ft', UNITS_BY_SYSTEM.imperial.height],
 ]);
 
 /** `best_match` has the finest grid, and GFS the coarsest at the coast. */
@@ -76,8 +77,10 @@ export function parseHourlyTable(body: unknown): HourlyTable {
 
   function readColumn(variable: string, model: string): Column {
     const column = columnSchema.parse(hourly[variable + model] ?? []);
-    const convert = UNIT_CONVERSIONS.get(units[variable + model] ?? '');
-    return convert ? column.map(value => (value === null ? null : convert(value))) : column;
+    const unit = UNITS_BY_SYMBOL.get(units[variable + model] ?? '');
+    return unit
+      ? column.map(value => (value === null ? null : convertFromUnit(value, unit)))
+      : column;
   }
 
   function readMergedColumn(variable: string): Column {
