@@ -8,7 +8,7 @@ import {
 } from '../model/comfort';
 import { getWindSpeeds } from './wind';
 
-const GUST_WEIGHT = 0.8;
+export const GUST_WEIGHT = 0.8;
 
 function getRating(windKn: number, swellM: number, level: ComfortLevel): ComfortRating {
   const { settled, mixed } = COMFORT_LIMITS[level];

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { LegendRow, Text } from '~/components/ui';
-import { COMFORT_RATINGS, ComfortBadge } from '~/features/conditions';
+import { COMFORT_RATINGS, ComfortBadge, GUST_WEIGHT } from '~/features/conditions';
 import { useFormatter } from '../hooks/useFormatter';
 import { useSetting } from '../store/settingsStore';
 import { describeComfortLimits } from '../util/describeComfortLimits';
@@ -18,7 +18,7 @@ export function ComfortLimits() {
         />
       ))}
       <Text variant='detail'>
-        Gusts count at 80% of their speed. A rating describes comfort, never safety.
+        {`Gusts count at ${GUST_WEIGHT * 100}% of their speed. A rating describes comfort, never safety.`}
       </Text>
     </View>
   );

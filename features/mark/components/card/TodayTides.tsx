@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Skeleton, Text } from '~/components/ui';
+import { describeTideSize } from '~/features/conditions';
 import { MAX_DEFAULT_TIDE_DISTANCE_KM, TideTurnRow } from '~/features/forecast';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import type { MarkSummary } from '../../model/markSummary';
@@ -47,7 +48,7 @@ export function TodayTides({ summary }: { summary: MarkSummary }) {
       <DayCurve day={day} curve={conditions.curve} />
       {day.tideSize === null ? (
         <Text variant='detail' className='py-2.5'>
-          Very little tide here
+          {describeTideSize(day)}
         </Text>
       ) : (
         <TideTurnRow turns={day.turns} zone={conditions.zone} />
