@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { creditSchema, directionSchema, instantSchema, stationSchema, zoneSchema } from './common';
 
 /** Directions are where the water flows to. A positive `speedKn` is flood. */
-export const flowSampleSchema = z.object({
+const flowSampleSchema = z.object({
   stationId: z.string(),
   time: instantSchema,
   speedKn: z.number(),
@@ -27,6 +27,5 @@ export const flowReplySchema = z.object({
   events: z.array(flowEventSchema),
 });
 
-export type FlowSample = z.infer<typeof flowSampleSchema>;
 export type FlowEvent = z.infer<typeof flowEventSchema>;
 export type FlowReply = z.infer<typeof flowReplySchema>;

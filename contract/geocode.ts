@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { creditSchema, latitudeSchema, longitudeSchema } from './common';
 
-export const placeSchema = z.object({
+const placeSchema = z.object({
   name: z.string(),
   /** Display name of the state, county or province; empty when unknown. */
   region: z.string(),

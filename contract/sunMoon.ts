@@ -7,7 +7,7 @@ const altitudeSchema = z.number().min(-90).max(90);
  * Sun times belong to the solar day whose noon is on `date`, so a sunset can fall after midnight.
  * Moon times fall on `date` itself. An event that does not happen is `null`.
  */
-export const sunMoonDaySchema = z.object({
+const sunMoonDaySchema = z.object({
   date: z.iso.date(),
   sunrise: instantSchema.nullable(),
   sunset: instantSchema.nullable(),

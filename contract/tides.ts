@@ -8,7 +8,7 @@ export const tideEventSchema = z.object({
   heightM: z.number(),
 });
 
-export const tideStationSchema = stationSchema.extend({
+const tideStationSchema = stationSchema.extend({
   /** Abbreviation of the chart datum that heights are measured from, such as `LAT`. */
   datum: z.string(),
   /** Yearly mean of highest minus lowest water in the 25 hours centred on local noon. */

@@ -11,7 +11,7 @@ export interface TideCurve {
 /** Half of 25 hours, which hold one whole lunar day (24 h 50 min) of tides. */
 const DAILY_RANGE_RADIUS_MS = 12.5 * HOUR_MS;
 
-export function getCurveEnd(curve: TideCurve): number {
+function getCurveEnd(curve: TideCurve): number {
   return curve.start + (curve.heightsM.length - 1) * curve.stepMs;
 }
 

@@ -33,7 +33,7 @@ export function getPhoneOffsetMs(time: number): number {
 }
 
 /** Shifts `time` so that its UTC fields read as the zone's wall clock. */
-export function toWallTime(zone: TimeZone, time: number): number {
+function toWallTime(zone: TimeZone, time: number): number {
   return time + getOffsetMs(zone, time);
 }
 

@@ -16,7 +16,7 @@ import {
   type TidesReply,
 } from '~/contract';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** Each function rejects on a timeout, an error status or a reply that fails the contract. */
 export interface Backend {

@@ -4,7 +4,7 @@ import { Appearance, Share } from 'react-native';
 import type { ColorScheme } from '~/lib/theme/palette';
 import type { UnitSystem } from '~/lib/units';
 
-export interface CalendarPreferences {
+interface CalendarPreferences {
   uses24HourClock: boolean;
   /** 0 is Sunday, as in `Date.prototype.getDay`. */
   firstWeekday: number;

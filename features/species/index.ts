@@ -4,7 +4,7 @@ export * from './components/browser/SpeciesBrowser';
 export * from './components/page/SpeciesPage';
 export * from './components/prime/PrimeTimeChip';
 export * from './hooks/useGuideLocation';
-export { usePrimeTime, type PrimeTime } from './hooks/usePrimeTime';
+export { usePrimeTime } from './hooks/usePrimeTime';
 export { browseArea, browseMonthOfDay, clearBrowsedArea } from './store/guideViewStore';
 export * from './store/starsTable';
 export { targetSpeciesTable } from './store/targetSpeciesStore';

@@ -7,7 +7,7 @@ import type { TableFormat, TableSnapshot } from './tableFormat';
 import { writeTable } from './writeTable';
 
 /** Only a `ready` table accepts writes. */
-export type TableStatus = 'loading' | 'ready' | 'readFailed' | 'corrupt' | 'newerVersion';
+type TableStatus = 'loading' | 'ready' | 'readFailed' | 'corrupt' | 'newerVersion';
 
 export interface TableState<Row> {
   status: TableStatus;

@@ -4,8 +4,6 @@ import { cacheEntrySchema, type CacheEntry } from '../model/cacheEntry';
 
 const KEY_PREFIX = 'youngflood.cache:';
 
-export type CacheStorage = ReturnType<typeof createCacheStorage>;
-
 /**
  * Stores each reply under a key that holds its `CacheEntry` as JSON. The list of keys is then the
  * index, which can never disagree with what is stored.

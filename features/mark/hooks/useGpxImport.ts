@@ -6,7 +6,7 @@ import { marksTable } from '../store/marksTable';
 import { planImport } from '../util/gpx/planImport';
 import { readGpx } from '../util/gpx/readGpx';
 
-export type GpxImportState =
+type GpxImportState =
   | { step: 'idle' }
   | { step: 'reading'; fileName: string; fraction: number }
   | { step: 'preview'; fileName: string; plan: ImportPlan }

@@ -15,8 +15,6 @@ const CLUSTER_RADIUS = 52;
 /** Marks still together at this zoom are within about 30 m, and are listed instead. */
 const MAX_ZOOM = 18;
 
-export type MarkClusterIndex = ReturnType<typeof createClusterIndex>;
-
 /** Groups marks whose pins would overlap, so that a map never holds more than a screenful. */
 export function createClusterIndex(marks: readonly Mark[]) {
   const index = new Supercluster<{ mark: Mark }, object>({

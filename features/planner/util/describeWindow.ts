@@ -22,7 +22,7 @@ export function formatWeekday(weekday: number): string {
 }
 
 /** "Weekends", or "Mon, Wed". */
-export function describeWeekdays(weekdays: readonly number[], firstWeekday: number): string {
+function describeWeekdays(weekdays: readonly number[], firstWeekday: number): string {
   const week = listWeekdays(firstWeekday);
   const namedSet = NAMED_WEEKDAY_SETS.find(candidate =>
     week.every(weekday => candidate.weekdays.includes(weekday) === weekdays.includes(weekday)),

@@ -3,7 +3,7 @@ import { instantSchema } from '~/contract';
 import { COMFORT_LEVELS } from '~/features/conditions';
 import { UNIT_SYSTEMS, WIND_UNITS } from '~/lib/units';
 
-export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 export const storedSettingsSchema = z.object({
   comfort: z.enum(COMFORT_LEVELS).default('standard'),

@@ -4,7 +4,7 @@ import { DAY_MS } from '~/lib/time';
 import type { Weather, WeatherSource } from '~/server/forecast/weatherSource';
 import type { Clock } from '~/server/http/endpoint';
 
-export interface WeatherEntry {
+interface WeatherEntry {
   weather: Weather;
   /** When to ask the provider again. The entry outlives this as the last good forecast. */
   refreshAt: number;
