@@ -17,11 +17,11 @@ export function RemoveMarksSheet({ marks, onRemoved, onClose }: RemoveMarksSheet
   const subject = onlyMark ? `“${onlyMark.name}”` : formatCount(marks.length, 'mark');
 
   function restoreMarks(removal: Removal) {
-    const retry = () => restoreMarks(removal);
+    const retryRestore = () => restoreMarks(removal);
     undoRemoval(removal).catch((error: unknown) => {
-      if (error instanceof TierLimitError) return openUpgrade(error.reason, retry);
+      if (error instanceof TierLimitError) return openUpgrade(error.reason, retryRestore);
       const message = `${subject} couldn’t be put back. Check that your phone has free space.`;
-      showToast({ message, action: { label: 'Retry', onPress: retry } });
+      showToast({ message, action: { label: 'Retry', onPress: retryRestore } });
     });
   }
 

@@ -27,7 +27,7 @@ test.each([
   ['OPERATOR_CONTACT', 'two\nlines'],
   ['LOG_LEVEL', 'loud'],
 ])('rejects %s=%j by name, without quoting the value', (name, value) => {
-  const parse = () => parseConfig({ [name]: value });
-  expect(parse).toThrow(`${name} must be`);
-  expect(parse).not.toThrow(value);
+  const parseInvalidConfig = () => parseConfig({ [name]: value });
+  expect(parseInvalidConfig).toThrow(`${name} must be`);
+  expect(parseInvalidConfig).not.toThrow(value);
 });

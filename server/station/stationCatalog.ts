@@ -23,11 +23,12 @@ const NEARBY_COUNT = 5;
 /** Enough candidates to fill the list where several agencies publish each gauge. */
 const NEARBY_CANDIDATE_COUNT = 4 * NEARBY_COUNT;
 
-const TWIN_DISTANCE_KM = 0.3;
-const SAME_NAME_TWIN_DISTANCE_KM = 3;
+const DUPLICATE_DISTANCE_KM = 0.3;
+const SAME_NAME_DUPLICATE_DISTANCE_KM = 3;
 
-function isTwin(first: CatalogStation, second: CatalogStation): boolean {
-  const limitKm = first.name === second.name ? SAME_NAME_TWIN_DISTANCE_KM : TWIN_DISTANCE_KM;
+function isDuplicateStation(first: CatalogStation, second: CatalogStation): boolean {
+  const limitKm =
+    first.name === second.name ? SAME_NAME_DUPLICATE_DISTANCE_KM : DUPLICATE_DISTANCE_KM;
   return getDistanceKm(first, second) < limitKm;
 }
 
@@ -55,7 +56,7 @@ export function createStationCatalog(
       const candidates = findNearestIndexes(position, NEARBY_CANDIDATE_COUNT, maxDistanceKm)
         .map(index => stations[index])
         .filter(station => station !== undefined);
-      return takeDistinct(candidates, NEARBY_COUNT, isTwin);
+      return takeDistinct(candidates, NEARBY_COUNT, isDuplicateStation);
     },
   };
 }

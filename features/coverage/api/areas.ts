@@ -1,9 +1,9 @@
 import { readAreasFile, readCountriesFile } from '~/data/coverage';
-import { once } from '~/lib/once';
+import { createLazyGetter } from '~/lib/createLazyGetter';
 import type { Area, AreaEntry } from '../model/area';
 
 /** Every covered area, grouped by region. Tests validate the bundled files, so this does not. */
-export const listAreas = once((): readonly Area[] => {
+export const listAreas = createLazyGetter((): readonly Area[] => {
   const countryNames = readCountriesFile() as Record<string, string>;
   return (readAreasFile() as AreaEntry[]).map(entry => ({
     ...entry,

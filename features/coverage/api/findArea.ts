@@ -2,8 +2,8 @@ import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import whichPolygon from 'which-polygon';
 import { readCoastFile } from '~/data/coverage';
+import { createLazyGetter } from '~/lib/createLazyGetter';
 import { getDistanceKm, type Position } from '~/lib/geo';
-import { once } from '~/lib/once';
 import type { Area } from '../model/area';
 import {
   getBandIndex,
@@ -30,8 +30,10 @@ function buildBandTree(sections: CoastSection[]) {
   return { points, tree: tree.finish() };
 }
 
-const listBandLoaders = once(() =>
-  (readCoastFile() as CoastFile).bands.map(sections => once(() => buildBandTree(sections))),
+const listBandLoaders = createLazyGetter(() =>
+  (readCoastFile() as CoastFile).bands.map(sections =>
+    createLazyGetter(() => buildBandTree(sections)),
+  ),
 );
 
 function findNearestCoast(position: Position) {
@@ -48,7 +50,7 @@ function findNearestCoast(position: Position) {
     .sort((first, second) => first.distanceKm - second.distanceKm)[0];
 }
 
-const loadLandQuery = once(() =>
+const loadLandQuery = createLazyGetter(() =>
   whichPolygon({
     type: 'FeatureCollection',
     features: [{ type: 'Feature', properties: {}, geometry: (readCoastFile() as CoastFile).land }],

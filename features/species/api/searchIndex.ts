@@ -1,4 +1,4 @@
-import { once } from '~/lib/once';
+import { createLazyGetter } from '~/lib/createLazyGetter';
 import type { Species } from '../model/species';
 import { createSearchKey, type SearchKey } from '../util/matchName';
 import { listOtherNames } from '../util/names';
@@ -21,7 +21,7 @@ function createSearchEntry(species: Species): SearchEntry {
 }
 
 /** Widespread species come first, which orders the results that match equally well. */
-export const loadSearchIndex = once((): readonly SearchEntry[] => {
+export const loadSearchIndex = createLazyGetter((): readonly SearchEntry[] => {
   const zoneCounts = countZonesBySpecies();
   return [...listSpecies()]
     .sort((first, second) => (zoneCounts.get(second.id) ?? 0) - (zoneCounts.get(first.id) ?? 0))

@@ -1,6 +1,6 @@
 import { readSeasonFiles } from '~/data/guide';
 import type { Area } from '~/features/coverage';
-import { once } from '~/lib/once';
+import { createLazyGetter } from '~/lib/createLazyGetter';
 import type { Language } from '../model/language';
 import type { Season, ZoneSeasons } from '../model/season';
 import type { Species } from '../model/species';
@@ -10,7 +10,7 @@ export interface AreaSeason {
   season: Season;
 }
 
-const loadSeasonsByZone = once(() => readSeasonFiles() as Record<string, ZoneSeasons>);
+const loadSeasonsByZone = createLazyGetter(() => readSeasonFiles() as Record<string, ZoneSeasons>);
 
 /** `null` if the guide does not list `species` in `area`. */
 export function getSeason(species: Species, area: Area): Season | null {
