@@ -33,7 +33,7 @@ export function createFormatter({ units, windUnit, uses24HourClock }: FormatterO
   }
 
   /** "7.6 km", "18 km". */
-  function formatDistance(distanceKm: number): string {
+  function describeDistance(distanceKm: number): string {
     return distance.format(distanceKm, distance.convert(distanceKm) < 10 ? 1 : 0);
   }
 
@@ -52,6 +52,6 @@ export function createFormatter({ units, windUnit, uses24HourClock }: FormatterO
     ),
     formatClock,
     formatTime,
-    formatDistance,
+    describeDistance,
   };
 }

@@ -6,7 +6,7 @@ import { usesFlow } from './stationRules';
 
 /** "Penarth, 7.6 km". */
 export function describeStation(station: Station, formatter: Formatter): string {
-  return `${station.name}, ${formatter.formatDistance(station.distanceKm)}`;
+  return `${station.name}, ${formatter.describeDistance(station.distanceKm)}`;
 }
 
 export function isDistantStation(station: Station): boolean {

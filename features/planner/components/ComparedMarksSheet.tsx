@@ -10,7 +10,7 @@ import { MAX_COMPARED_MARKS } from '../model/comparison';
 import { setChosenMarkIds } from '../store/chosenMarksStore';
 
 function MarkChecklist({ origin, sortedMarks, chosenIds }: ComparedMarks) {
-  const { formatDistance } = useFormatter();
+  const { describeDistance } = useFormatter();
   const [query, setQuery] = useState('');
   // Earlier choices go first. The order is then fixed, so that no row moves as it is ticked.
   const [listedMarks] = useState(() => [
@@ -23,7 +23,7 @@ function MarkChecklist({ origin, sortedMarks, chosenIds }: ComparedMarks) {
   function renderMark({ item: mark }: { item: Mark }) {
     const isChosen = chosenIds.includes(mark.id);
     const isDisabled = isFull && !isChosen;
-    const distance = formatDistance(getDistanceKm(origin, mark));
+    const distance = describeDistance(getDistanceKm(origin, mark));
     const toggledIds = isChosen ? chosenIds.filter(id => id !== mark.id) : [...chosenIds, mark.id];
     return (
       <ListRow

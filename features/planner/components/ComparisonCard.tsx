@@ -28,7 +28,7 @@ export interface ComparisonCardProps {
 
 export function ComparisonCard({ comparison, onOpenSession }: ComparisonCardProps) {
   const { mark, distanceKm, hours, isLoading, plannerDay, replies, zone } = comparison;
-  const { formatDistance } = useFormatter();
+  const { describeDistance } = useFormatter();
   const hasData = zone !== null && plannerDay !== null;
 
   function openSession() {
@@ -51,7 +51,10 @@ export function ComparisonCard({ comparison, onOpenSession }: ComparisonCardProp
         <TextColumn minWidth={MIN_NAME_WIDTH}>
           <Text variant='strong'>{mark.name}</Text>
           <Text variant='detail'>
-            {joinDetails([describeFill(comparison), distanceKm > 0 && formatDistance(distanceKm)])}
+            {joinDetails([
+              describeFill(comparison),
+              distanceKm > 0 && describeDistance(distanceKm),
+            ])}
           </Text>
         </TextColumn>
         <WorstComfortBadge hours={hours} />

@@ -39,7 +39,7 @@ export function StationRow({ site, station, field, isSelected, onPress }: Statio
   return (
     <ListRow
       title={station.name}
-      description={`${formatter.formatDistance(station.distanceKm)} ${toCompassPoint(getBearingDeg(site, station))} · next ${nextTurnText}`}
+      description={`${formatter.describeDistance(station.distanceKm)} ${toCompassPoint(getBearingDeg(site, station))} · next ${nextTurnText}`}
       isSelected={isSelected}
       onPress={onPress}
     />

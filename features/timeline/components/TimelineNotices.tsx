@@ -45,7 +45,7 @@ export function TimelineNotices({
         <Banner
           icon={MapPinOff}
           tone='warning'
-          message={`The nearest tide station is ${formatter.formatDistance(tides.station.distanceKm)} away, too far to go by.`}
+          message={`The nearest tide station is ${formatter.describeDistance(tides.station.distanceKm)} away, too far to go by.`}
           action={{
             label: 'Show its tides anyway',
             onPress: () =>
