@@ -4,6 +4,7 @@ import { CreditList, listCredits, type Replies } from '~/features/forecast';
 import { Disclaimer } from '~/features/settings';
 import { useNow } from '~/hooks/useNow';
 import { formatAge } from '~/lib/format';
+import { joinDetails } from '~/lib/text';
 
 /** The data's age, which opens its credits, the disclaimer and the national marine forecast. */
 export function SourcesButton({ replies }: { replies: Partial<Replies> }) {
@@ -21,7 +22,7 @@ export function SourcesButton({ replies }: { replies: Partial<Replies> }) {
         className='min-h-11 justify-center active:opacity-60'
         onPress={() => setIsOpen(true)}
       >
-        {provenance && <Text variant='caption'>{provenance.filter(Boolean).join(' · ')}</Text>}
+        {provenance && <Text variant='caption'>{joinDetails(provenance)}</Text>}
         <Text variant='caption'>
           Not a safety verdict ·{' '}
           <Text variant='caption' className='text-primary underline'>

@@ -1,5 +1,6 @@
 import { describeLight, describeRatings, describeTideSize } from '~/features/conditions';
 import { formatDay, MISSING_VALUE } from '~/lib/format';
+import { joinDetails } from '~/lib/text';
 import { HOUR_MS } from '~/lib/time';
 import type { Highlight } from '../model/scene';
 import {
@@ -49,14 +50,10 @@ function describePressure({ conditions, hour, formatter }: HourContext): string 
   return `${pressure} ${changeHpa > 0 ? 'rising' : 'falling'}`;
 }
 
-function joinParts(parts: (string | null)[], separator = ' · '): string {
-  return parts.filter(Boolean).join(separator);
-}
-
 function describeExtras(context: HourContext): string {
   const { hour, formatter } = context;
   const rainChancePct = hour.weather?.rainProbPct ?? null;
-  return joinParts([
+  return joinDetails([
     `Rain ${rainChancePct === null ? MISSING_VALUE : `${Math.round(rainChancePct)}%`}`,
     `Sea ${formatter.temperature.format(hour.weather?.seaTempC)}`,
     describePressure(context),
@@ -71,7 +68,7 @@ export function describeHour(context: HourContext): HourDescription {
   const weatherStats = hasWeather ? [describeWind(context), describeSwell(context)] : [];
   return {
     title: `${formatDay(day.day, 'weekday')} ${formatter.formatClock(hour.minuteOfDay)}`,
-    subtitle: joinParts([hour.light && describeLight(hour.light), describeTideSize(day)]),
+    subtitle: joinDetails([hour.light && describeLight(hour.light), describeTideSize(day)]),
     stats: [describeTide(context), ...flowStats, ...weatherStats],
     sunStat: describeSun(context),
     extras: hasWeather ? describeExtras(context) : null,
@@ -94,5 +91,5 @@ export function describeHourAloud(
     hour.weather && `Rainfall ${formatter.rain.format(hour.weather.rainMm)}`,
     extras,
   ];
-  return joinParts(sentences, '. ').replaceAll(' ·', ',');
+  return joinDetails(sentences, '. ').replaceAll(' ·', ',');
 }
