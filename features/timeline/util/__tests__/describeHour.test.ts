@@ -65,7 +65,7 @@ test('days with no weather leave out its figures', () => {
   const hours = conditions.days[0].hours.map(hour => ({ ...hour, weather: null }));
   const day = { ...conditions.days[0], hours };
   const context = {
-    conditions: { ...conditions, days: [day] },
+    conditions: { ...conditions, days: [day], hasFlow: false },
     day,
     hour: hours[12],
     formatter: METRIC_FORMATTER,
