@@ -58,13 +58,14 @@ export function createPlayStoreBilling(
     async purchase() {
       const { offer, offerToken } = selectPlayOffer(await play.getOffers(productId));
       if (offer.trial) await saveOfferedTrial(storage, offer.trial);
+      else await removeOfferedTrial(storage);
       const { responseCode, purchases } = await play.launchBillingFlow(productId, offerToken);
       if (responseCode === PLAY_RESPONSE_CODES.ok) return processPurchases(purchases);
       if (responseCode === PLAY_RESPONSE_CODES.itemAlreadyOwned) return getStatus();
       if (responseCode !== PLAY_RESPONSE_CODES.userCanceled) {
         throw new Error(`launchBillingFlow failed with responseCode ${responseCode}`);
       }
-      if (offer.trial) await removeOfferedTrial(storage);
+      await removeOfferedTrial(storage);
       return null;
     },
 

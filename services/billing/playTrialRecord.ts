@@ -18,8 +18,14 @@ export function saveOfferedTrial(storage: KeyValueStorage, trial: BillingPeriod)
   return storage.setItem(STORAGE_KEY, JSON.stringify({ trial, purchaseTime: null }));
 }
 
-export function removeOfferedTrial(storage: KeyValueStorage): Promise<void> {
-  return storage.removeItem(STORAGE_KEY);
+async function readTrialRecord(storage: KeyValueStorage) {
+  return parseJson(await storage.getItem(STORAGE_KEY), trialRecordSchema);
+}
+
+/** Forgets a trial that was offered but never bought. */
+export async function removeOfferedTrial(storage: KeyValueStorage): Promise<void> {
+  if ((await readTrialRecord(storage))?.purchaseTime === null)
+    await storage.removeItem(STORAGE_KEY);
 }
 
 /** Binds the saved trial to the first purchase seen; `null` for any other purchase. */
@@ -27,7 +33,7 @@ export async function resolveTrialEnd(
   storage: KeyValueStorage,
   purchaseTime: number,
 ): Promise<number | null> {
-  const record = parseJson(await storage.getItem(STORAGE_KEY), trialRecordSchema);
+  const record = await readTrialRecord(storage);
   if (!record) return null;
   if (record.purchaseTime === null) {
     await storage.setItem(STORAGE_KEY, JSON.stringify({ ...record, purchaseTime }));

@@ -135,6 +135,17 @@ describe('purchase', () => {
     expect((await billing.getStatus()).trialEndsAt).toBeNull();
   });
 
+  it('does not apply the trial of a failed purchase to a later paid one', async () => {
+    const { billing, play } = setUpBilling({ purchases: [PURCHASE] });
+    play.launchBillingFlow.mockResolvedValueOnce({
+      responseCode: BILLING_UNAVAILABLE,
+      purchases: [],
+    });
+    await expect(billing.purchase()).rejects.toThrow('responseCode 3');
+    play.getOffers.mockResolvedValue([BASE_PLAN]);
+    expect((await billing.purchase()).trialEndsAt).toBeNull();
+  });
+
   it('queries the purchases when the item is already owned', async () => {
     const { billing } = setUpBilling({
       responseCode: PLAY_RESPONSE_CODES.itemAlreadyOwned,
