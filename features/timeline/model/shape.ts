@@ -31,7 +31,7 @@ export interface RectShape extends Box {
   stroke?: Stroke;
 }
 
-export interface CircleShape extends Point {
+interface CircleShape extends Point {
   kind: 'circle';
   radius: number;
   fill: Color;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export interface ReadingState {
+interface ReadingState {
   /** An instant in the hour under the reading line. */
   time: number;
   /** The latest request to move the line. Each request is a new object. */
