@@ -4,7 +4,7 @@ import { settingsTable } from '~/features/settings';
 import storageLimits from '~/services/storageLimits.json';
 import { createMarkLibrary } from '~/test/markLibrary';
 import { createMemoryStorage } from '~/test/memoryStorage';
-import { LONDON_ZONE } from '~/test/replies';
+import { createForecastReply } from '~/test/replies';
 import { serializeTables } from '~/test/serializeTables';
 import { marksTable } from '../../store/marksTable';
 import { addImportedMarks, addMark } from '../addMarks';
@@ -26,7 +26,10 @@ let fullValues;
 
 async function fillCache(storage) {
   const cache = createReplyCache(storage, storageLimits.cacheBudgetChars);
-  const reply = { zone: LONDON_ZONE, padding: 'x'.repeat(storageLimits.cacheBudgetChars / 40) };
+  const reply = {
+    ...createForecastReply({ firstDay: 0, dayCount: 1 }),
+    notice: 'x'.repeat(storageLimits.cacheBudgetChars / 40),
+  };
   for (let lat = 0; lat < 45; lat += 1) {
     await cache.writeReply({ endpoint: 'forecast', lat, lon: 0, dayCount: 16 }, reply, 0);
   }
