@@ -3,6 +3,7 @@ import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 import { pino, type Logger } from 'pino';
 import { parseConfig, type Config } from './config';
+import { loadPlaceIndex } from './geocode/placeIndex';
 
 /** Longer than nginx's 60 s, so that the proxy is always the side that closes an idle connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -42,5 +43,6 @@ export function runServer(buildApp: (config: Config, logger: Logger) => Hono): v
     process.on('SIGINT', () => shutDown(server, logger));
     process.on('SIGTERM', () => shutDown(server, logger));
     logger.info({ address: server.address() }, 'listening');
+    void loadPlaceIndex();
   });
 }

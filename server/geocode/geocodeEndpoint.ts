@@ -40,10 +40,13 @@ export function createGeocodeEndpoint(extraSource?: PlaceSource): Endpoint {
     replySchema: geocodeReplySchema,
     usesProvider: extraSource !== undefined,
     async handleQuery({ q }) {
-      const extra = await extraSource?.searchPlaces(q);
+      const [ownPlaces, extra] = await Promise.all([
+        searchGazetteer(q),
+        extraSource?.searchPlaces(q),
+      ]);
       const reply = {
         credits: [...CREDITS, ...(extra?.credits ?? [])],
-        places: mergePlaces(searchGazetteer(q), extra?.places ?? []),
+        places: mergePlaces(ownPlaces, extra?.places ?? []),
       };
       const hasExtraSourceFailed = extra === null;
       return { reply, validForMs: hasExtraSourceFailed ? MINUTE_MS : Infinity };

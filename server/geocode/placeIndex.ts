@@ -1,9 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
+import { createLazyGetter } from '~/lib/createLazyGetter';
 import { isCoastal } from '~/server/gazetteer/coast';
 import { getTown, getTownPosition } from '~/server/gazetteer/towns';
 import { readTownCell, TOWN_COUNT } from '~/server/gazetteer/townTable';
 import type { CatalogStation } from '~/server/station/stationCatalog';
 import { tideCatalog } from '~/server/station/tideStations';
-import { createNameIndex } from './nameIndex';
+import { createNameIndex, type NameIndex } from './nameIndex';
 import { toSearchKey } from './searchKey';
 import { toStationPlace, type GazetteerPlace } from './stationPlace';
 
@@ -64,13 +66,20 @@ function listStationEntries(station: CatalogStation): PlaceEntry[] {
   );
 }
 
-function listAllEntries(): PlaceEntry[] {
-  const entries = tideCatalog.stations.flatMap(listStationEntries);
-  for (let row = 0; row < TOWN_COUNT; row += 1) entries.push(...listTownEntries(row));
-  return entries;
-}
+/** About 10 ms of work, which is as long as the build may delay another request. */
+const ROWS_PER_SLICE = 2000;
 
-export const placeIndex = createNameIndex(listAllEntries());
+export type PlaceIndex = NameIndex<PlaceEntry>;
+
+/** Takes about a second, in slices, so that the other endpoints are served meanwhile. */
+export const loadPlaceIndex = createLazyGetter(async (): Promise<PlaceIndex> => {
+  const entries = tideCatalog.stations.flatMap(listStationEntries);
+  for (let row = 0; row < TOWN_COUNT; row += 1) {
+    if (row % ROWS_PER_SLICE === 0) await setImmediate();
+    entries.push(...listTownEntries(row));
+  }
+  return createNameIndex(entries);
+});
 
 export function getEntryPlace({ source }: PlaceEntry): GazetteerPlace {
   return typeof source === 'number' ? getTown(source) : toStationPlace(source);

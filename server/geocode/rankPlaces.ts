@@ -1,6 +1,6 @@
 import { matchRegion } from './matchRegion';
 import { parseSearch, type ParsedSearch } from './parseSearch';
-import { getEntryPlace, placeIndex, type PlaceEntry } from './placeIndex';
+import { getEntryPlace, type PlaceEntry, type PlaceIndex } from './placeIndex';
 import type { GazetteerPlace } from './stationPlace';
 
 interface Match {
@@ -38,7 +38,10 @@ function compareMatches(first: Match, second: Match): number {
   return second.score - first.score;
 }
 
-function findMatches({ name, qualifiers, allowsPrefix }: ParsedSearch): Match[] {
+function findMatches(
+  placeIndex: PlaceIndex,
+  { name, qualifiers, allowsPrefix }: ParsedSearch,
+): Match[] {
   const prefixEntries = allowsPrefix ? placeIndex.findByPrefix(name) : [];
   const entries = new Set([...prefixEntries, ...placeIndex.findSimilar(name)]);
   return [...entries]
@@ -50,18 +53,24 @@ function findMatches({ name, qualifiers, allowsPrefix }: ParsedSearch): Match[] 
 }
 
 /** Ignores trailing words that name no known region, so that "Penarth Pier" still finds Penarth. */
-function findUnqualifiedMatches(searches: readonly ParsedSearch[]): Match[] {
+function findUnqualifiedMatches(
+  placeIndex: PlaceIndex,
+  searches: readonly ParsedSearch[],
+): Match[] {
   for (const { name } of searches) {
-    const matches = findMatches({ name, qualifiers: [], allowsPrefix: false });
+    const matches = findMatches(placeIndex, { name, qualifiers: [], allowsPrefix: false });
     if (matches.length > 0) return matches;
   }
   return [];
 }
 
 /** Best first. A place appears once for each of its names that matches. */
-export function* rankPlaces(text: string): Generator<GazetteerPlace> {
+export function* rankPlaces(placeIndex: PlaceIndex, text: string): Generator<GazetteerPlace> {
   const searches = parseSearch(text);
-  const qualifiedMatches = searches.flatMap(findMatches).sort(compareMatches);
-  const matches = qualifiedMatches.length > 0 ? qualifiedMatches : findUnqualifiedMatches(searches);
+  const qualifiedMatches = searches
+    .flatMap(search => findMatches(placeIndex, search))
+    .sort(compareMatches);
+  const matches =
+    qualifiedMatches.length > 0 ? qualifiedMatches : findUnqualifiedMatches(placeIndex, searches);
   for (const { entry } of matches) yield getEntryPlace(entry);
 }

@@ -6,6 +6,7 @@ import { takeDistinct } from '~/server/util/takeDistinct';
 import { toSearchKey } from './searchKey';
 import type { GazetteerPlace } from './stationPlace';
 import { MAX_PLACE_COUNT } from './placeSource';
+import { loadPlaceIndex } from './placeIndex';
 import { rankPlaces } from './rankPlaces';
 
 type NamedPosition = Position & { name: string };
@@ -29,8 +30,9 @@ function describeRegion(place: GazetteerPlace, results: readonly GazetteerPlace[
   return joinDetails([hasNamesake ? getCountyName(place) : undefined, stateName], ', ');
 }
 
-export function searchGazetteer(text: string): Place[] {
-  const results = takeDistinct<GazetteerPlace>(rankPlaces(text), MAX_PLACE_COUNT, isSamePlace);
+export async function searchGazetteer(text: string): Promise<Place[]> {
+  const rankedPlaces = rankPlaces(await loadPlaceIndex(), text);
+  const results = takeDistinct<GazetteerPlace>(rankedPlaces, MAX_PLACE_COUNT, isSamePlace);
   return results.map(place => ({
     name: place.name,
     region: describeRegion(place, results),

@@ -1,7 +1,7 @@
 import { searchGazetteer } from '../searchGazetteer';
 
-function listLabels(text) {
-  return searchGazetteer(text).map(({ name, region }) => `${name}, ${region}`);
+async function listLabels(text) {
+  return (await searchGazetteer(text)).map(({ name, region }) => `${name}, ${region}`);
 }
 
 test.each([
@@ -25,35 +25,35 @@ test.each([
   ['a pier with a tide station', 'Hastings Pier', 'Hastings Pier, England'],
   ['an inlet with a tide station', 'manasquan inlet', 'Manasquan Inlet, New Jersey'],
   ['an unknown landmark in a known town', 'Penarth Pier', 'Penarth, Wales'],
-])('understands %s: "%s"', (_, text, expected) => {
-  expect(listLabels(text)[0]).toBe(expected);
+])('understands %s: "%s"', async (_, text, expected) => {
+  expect((await listLabels(text))[0]).toBe(expected);
 });
 
-test('ranks a coastal town above a larger inland namesake', () => {
-  const labels = listLabels('Portland');
+test('ranks a coastal town above a larger inland namesake', async () => {
+  const labels = await listLabels('Portland');
   expect(labels[0]).toBe('Portland, Maine');
   expect(labels).toContain('Portland, Oregon');
 });
 
-test('ranks an inland city above coastal names that only start with it', () => {
-  expect(searchGazetteer('Paris')[0]).toMatchObject({ name: 'Paris', country: 'France' });
+test('ranks an inland city above coastal names that only start with it', async () => {
+  expect((await searchGazetteer('Paris'))[0]).toMatchObject({ name: 'Paris', country: 'France' });
 });
 
-test('tells namesakes in one state apart by county', () => {
-  expect(listLabels('Newport, Wales').slice(0, 2)).toEqual([
+test('tells namesakes in one state apart by county', async () => {
+  expect((await listLabels('Newport, Wales')).slice(0, 2)).toEqual([
     'Newport, Newport, Wales',
     'Newport, Pembrokeshire, Wales',
   ]);
 });
 
-test('lists a town and its tide station once', () => {
-  expect(listLabels('Penarth')).toEqual(['Penarth, Wales']);
+test('lists a town and its tide station once', async () => {
+  expect(await listLabels('Penarth')).toEqual(['Penarth, Wales']);
 });
 
-test('lists ten places at most', () => {
-  expect(searchGazetteer('San')).toHaveLength(10);
+test('lists ten places at most', async () => {
+  expect(await searchGazetteer('San')).toHaveLength(10);
 });
 
-test.each(['qqqqzzzz', ',', '...'])('finds nothing for "%s"', text => {
-  expect(searchGazetteer(text)).toEqual([]);
+test.each(['qqqqzzzz', ',', '...'])('finds nothing for "%s"', async text => {
+  expect(await searchGazetteer(text)).toEqual([]);
 });
