@@ -7,11 +7,9 @@ const TRANSPILED_PACKAGES = [
   '@rn-primitives',
   '@shopify/react-native-skia',
   'encoding-sniffer',
-  'geokdbush',
   'kdbush',
   'lucide-react-native',
   'supercluster',
-  'tinyqueue',
 ];
 
 /** With these, the large packages that need none of Babel's Flow or Expo plugins. */

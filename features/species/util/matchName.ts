@@ -60,17 +60,29 @@ function hasWordPrefixes(name: SearchKey, prefixes: string[]): boolean {
   return prefixes.every(prefix => name.words.some(word => word.startsWith(prefix)));
 }
 
-/**
- * A quick test that any text with a match within one edit of `query` passes, or `null` if `query`
- * is too short. An edit leaves one half of it intact, unless it transposes the middle two characters.
- */
+/** Matches `text` with any one edit after its first character. */
+function createLaterEditPattern(text: string): RegExp {
+  // Escaping every UTF-16 unit keeps the angler's text from being read as a pattern.
+  const [first, ...rest] = text
+    .split('')
+    .map(unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+  const variants = rest.map((unit, index) => {
+    const [before, next = '', after] = [
+      rest.slice(0, index).join(''),
+      rest[index + 1],
+      rest.slice(index + 2).join(''),
+    ];
+    return `${before}(?:.?${next}|.${unit}${next}|${next}${unit})${after}`;
+  });
+  return new RegExp(`${first}(?:${variants.join('|')})`);
+}
+
+/** A quick test that any text with a match within one edit of `query` passes; `null` if `query` is too short. */
 export function createTypoFilter(query: SearchKey): ((text: string) => boolean) | null {
   if (query.text.length < MIN_TYPO_QUERY_LENGTH) return null;
-  const middle = Math.floor(query.text.length / 2);
-  const head = query.text.slice(0, middle);
-  const tail = query.text.slice(middle);
-  const transposed = head.slice(0, -1) + tail.charAt(0) + head.slice(-1) + tail.slice(1);
-  return text => text.includes(head) || text.includes(tail) || text.includes(transposed);
+  const afterFirstCharacter = query.text.slice(1);
+  const laterEditPattern = createLaterEditPattern(query.text);
+  return text => text.includes(afterFirstCharacter) || laterEditPattern.test(text);
 }
 
 function hasSimilarWordPrefix({ text, boundaries }: SearchKey, query: string): boolean {
