@@ -16,5 +16,6 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   ios: { supportsTablet: true },
+  web: { favicon: '../assets/icon.png' },
   extra,
 };

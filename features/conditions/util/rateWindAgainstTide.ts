@@ -18,13 +18,13 @@ export function rateWindAgainstTide(
   weather: Pick<HourForecast, 'windMs' | 'gustMs' | 'windDirDeg'>,
   flow: HourFlow,
 ): WindAgainstTide | null {
-  const speeds = getWindSpeeds(weather);
   const flowKn = Math.abs(flow.speedKn);
-  if (!speeds || weather.windDirDeg === null) return null;
-  if (speeds.gustKn < MIN_GUST_KN || flowKn < MIN_FLOW_KN) return null;
-
+  if (flowKn < MIN_FLOW_KN || weather.windDirDeg === null) return null;
   const downwindDeg = weather.windDirDeg + 180;
   if (getAngleBetween(downwindDeg, flow.towardDeg) <= OPPOSING_ANGLE_DEG) return null;
+
+  const speeds = getWindSpeeds(weather);
+  if (!speeds || speeds.gustKn < MIN_GUST_KN) return null;
 
   // Rounding removes floating-point error from a product that lands exactly on a limit.
   const index = roundTo(speeds.gustKn * flowKn, 6);

@@ -25,7 +25,7 @@ function getArcPoint({ layout: { sky }, getX }: LayerContext, pass: Interval, ti
 }
 
 function createArc(context: LayerContext, pass: Interval): Shape {
-  const segmentCount = 2 * Math.ceil((pass.end - pass.start) / HOUR_MS);
+  const segmentCount = 1 + Math.ceil((pass.end - pass.start) / HOUR_MS);
   const points = Array.from({ length: segmentCount + 1 }, (_, index) =>
     getArcPoint(context, pass, interpolateLinear(pass.start, pass.end, index / segmentCount)),
   );
