@@ -71,7 +71,7 @@ export async function startBackend(
   providers: FakeWeatherProviders,
   environment: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  const nodeArguments = packageJson.scripts.server.split(' ').slice(1);
+  const nodeArguments = packageJson.scripts.server.replace('exec node ', '').split(' ');
   return startServerProcess([process.execPath, ...nodeArguments], await findFreePort(), {
     RATE_LIMIT_PER_MINUTE: '100000000',
     ...providers.environment,
