@@ -1,8 +1,10 @@
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { useStore } from 'zustand';
 import type { MarkDay } from '~/features/conditions';
 import type { Mark } from '~/features/mark';
 import { PrimeTimeChip } from '~/features/species';
 import { findNearestHour, type ReadingStore } from '~/features/timeline';
+import { fromCalendarDate, toCalendarDate } from '~/lib/format';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 
 export interface ReadingSpeciesChipProps {
@@ -11,10 +13,13 @@ export interface ReadingSpeciesChipProps {
   store: ReadingStore;
 }
 
-/** The species chip for the day under the reading line, since a season can end mid-timeline. */
+/** The species chip for the month under the reading line, since a season can end mid-timeline. */
 export function ReadingSpeciesChip({ mark, days, store }: ReadingSpeciesChipProps) {
   const navigation = useRootNavigation();
-  const day = useStore(store, state => findNearestHour(days, state.time).day.day);
+  // Seasons go by month, so a scroll re-renders the chip only when it crosses into another.
+  const day = useStore(store, state =>
+    fromCalendarDate(startOfMonth(toCalendarDate(findNearestHour(days, state.time).day.day))),
+  );
 
   function openCoverage() {
     navigation.navigate('Sections', {

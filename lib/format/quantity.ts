@@ -19,7 +19,9 @@ export interface QuantityFormat {
 
 export function formatDecimal(value: number, decimals: number): string {
   const rounded = roundTo(value, decimals);
-  return rounded < 0 ? MINUS_SIGN + (-rounded).toFixed(decimals) : rounded.toFixed(decimals);
+  // `String` is several times faster than `toFixed`, and the timeline formats thousands of integers.
+  const digits = decimals === 0 ? String(Math.abs(rounded)) : Math.abs(rounded).toFixed(decimals);
+  return rounded < 0 ? MINUS_SIGN + digits : digits;
 }
 
 export function createQuantityFormat(unit: Unit): QuantityFormat {

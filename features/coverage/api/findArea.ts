@@ -60,6 +60,7 @@ function findNearestCoast(position: Position, radiusKm: number) {
   let nearestPoint = null;
   let nearestKm = radiusKm;
   for (const point of listCoastPoints(position, radiusKm)) {
+    if (Math.abs(point.lat - position.lat) * KM_PER_LATITUDE_DEG > nearestKm) continue;
     const distanceKm = getDistanceKm(position, point);
     if (distanceKm > nearestKm) continue;
     nearestPoint = point;

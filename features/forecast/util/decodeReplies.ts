@@ -1,5 +1,6 @@
 import type { FlowReply, HourForecast, SunMoonDay, TidesReply } from '~/contract';
 import type { HourFlow, SkyDay, TideTurn } from '~/features/conditions';
+import { sliceSorted } from '~/lib/sortedArray';
 import type { TideCurve } from '~/lib/tideCurve';
 import { HOUR_MS, MINUTE_MS, parseIsoDate, toIsoDate, type DayRange } from '~/lib/time';
 import { createTimeZone, type TimeZone } from '~/lib/timeZone';
@@ -12,10 +13,11 @@ const PADDING_DAYS = 2;
 function selectInRange<Item>(items: Item[], range: DayRange, getIsoText: (item: Item) => string) {
   const start = toIsoDate(range.firstDay - PADDING_DAYS);
   const end = toIsoDate(range.firstDay + range.dayCount + PADDING_DAYS);
-  return items.filter(item => {
-    const isoText = getIsoText(item);
-    return isoText >= start && isoText < end;
-  });
+  return sliceSorted(
+    items,
+    item => getIsoText(item) >= start,
+    item => getIsoText(item) >= end,
+  );
 }
 
 function getTimeText(item: { time: string }): string {

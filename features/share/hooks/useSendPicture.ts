@@ -5,6 +5,8 @@ import { useServices } from '~/hooks/useServices';
 import type { SharePicture } from '../model/picture';
 import { renderPng } from '../util/renderPng';
 
+const SPINNER_DELAY_MS = 50;
+
 export function useSendPicture(picture: SharePicture): {
   sendPicture: () => void;
   isBusy: boolean;
@@ -14,6 +16,8 @@ export function useSendPicture(picture: SharePicture): {
   const { mutate, isPending } = useMutation({
     async mutationFn() {
       if (!fonts) throw new Error('The canvas fonts are not loaded');
+      // Encoding blocks JavaScript, so the button's spinner is given time to appear first.
+      await new Promise(resolve => setTimeout(resolve, SPINNER_DELAY_MS));
       const content = renderPng(picture, fonts);
       await files.shareFile({
         name: picture.fileName,

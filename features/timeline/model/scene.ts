@@ -32,6 +32,8 @@ export interface LayerContext extends SceneOptions {
   interval: Interval;
   width: number;
   hours: MarkHour[];
+  /** The centre of each of `hours`, worked out once for all the rows. */
+  columnCenters: number[];
   /** The horizontal position of an instant. An hour's column runs from its start to its end. */
   getX: (time: number) => number;
   /** The vertical position of a water height; `null` if there is no tide curve. */

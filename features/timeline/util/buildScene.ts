@@ -5,6 +5,7 @@ import type { LayerContext, Scene, SceneOptions } from '../model/scene';
 import type { Point, Shape } from '../model/shape';
 import { createTideScale } from './createTideScale';
 import { getDaysInterval } from './findHour';
+import { getColumnCenter } from './hourCells';
 import { buildCloudLayer } from './layers/cloudLayer';
 import { buildComfortLayer } from './layers/comfortLayer';
 import { buildFlowLayer } from './layers/flowLayer';
@@ -76,7 +77,8 @@ export function buildScene(options: SceneOptions): Scene {
       : [];
   const width = getX(interval.end);
   const hours = days.flatMap(day => day.hours);
-  const context = { ...options, interval, width, hours, getX, getTideY, tidePoints };
+  const columnCenters = hours.map(hour => getColumnCenter({ getX }, hour));
+  const context = { ...options, interval, width, hours, columnCenters, getX, getTideY, tidePoints };
 
   const layers = [
     ...SEASCAPE_LAYERS.map(buildLayer => buildLayer(context)),

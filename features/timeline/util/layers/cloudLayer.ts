@@ -23,14 +23,25 @@ const MAX_NIGHT_SHADE = 0.72;
 const TOP_MARGIN = 4;
 const MAX_DROP = 14;
 
-function getCloudColor(heaviness: number, sunAltitudeDeg: number): string {
+const SHADE_STEP_COUNT = 12;
+const SHADE_FRACTIONS = Array.from(
+  { length: SHADE_STEP_COUNT + 1 },
+  (_, step) => step / SHADE_STEP_COUNT,
+);
+
+/** Indexed by heaviness, then by darkness. */
+const CLOUD_COLORS = SHADE_FRACTIONS.map(heaviness => {
   const { lightCloud, heavyCloud, nightCloud } = SEASCAPE_COLORS;
-  const darkness = clamp(sunAltitudeDeg / (2 * CIVIL_TWILIGHT_ALTITUDE_DEG), 0, 1);
-  return mixColors(
-    mixColors(lightCloud, heavyCloud, heaviness),
-    nightCloud,
-    darkness * MAX_NIGHT_SHADE,
+  const dayColor = mixColors(lightCloud, heavyCloud, heaviness);
+  return SHADE_FRACTIONS.map(darkness =>
+    mixColors(dayColor, nightCloud, darkness * MAX_NIGHT_SHADE),
   );
+});
+
+function getCloudColor(heaviness: number, sunAltitudeDeg: number): string {
+  const darkness = clamp(sunAltitudeDeg / (2 * CIVIL_TWILIGHT_ALTITUDE_DEG), 0, 1);
+  const shades = CLOUD_COLORS[Math.round(heaviness * SHADE_STEP_COUNT)];
+  return shades?.[Math.round(darkness * SHADE_STEP_COUNT)] ?? SEASCAPE_COLORS.lightCloud;
 }
 
 /** Cloud grows, joins up and darkens with the forecast cover. */
