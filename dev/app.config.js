@@ -16,6 +16,6 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   ios: { supportsTablet: true },
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: require.resolve('../assets/icon.png') },
   extra,
 };
