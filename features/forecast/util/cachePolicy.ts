@@ -1,4 +1,4 @@
-import { DAY_MS, type EpochDay } from '~/lib/time';
+import { DAY_MS, HOUR_MS, type EpochDay } from '~/lib/time';
 import { createTimeZone, getLocalDay } from '~/lib/timeZone';
 import type { CachedReply, CacheEntry } from '../model/cacheEntry';
 import { ENDPOINTS, type Endpoint } from '../model/endpoint';
@@ -21,6 +21,11 @@ function countCoveredDays(entry: CacheEntry, request: ReplyRequest, now: number)
   return Math.min(endDay, getEndDay(entry)) - Math.max(firstDay, entry.firstDay);
 }
 
+/** The earlier time allows for a 25-hour day, whose last hour `estimateToday` takes for tomorrow. */
+function mayCoverRequest(entry: CacheEntry, request: ReplyRequest, now: number): boolean {
+  return [now, now - HOUR_MS].some(time => countCoveredDays(entry, request, time) > 0);
+}
+
 /** The entry that covers most of the request's days, and of those the newest. */
 export function findBestEntry(
   entries: readonly CacheEntry[],
@@ -29,9 +34,8 @@ export function findBestEntry(
 ): CacheEntry | undefined {
   const source = getSource(request);
   const [best] = entries
-    .filter(entry => entry.source === source)
+    .filter(entry => entry.source === source && mayCoverRequest(entry, request, now))
     .map(entry => ({ entry, coveredDayCount: countCoveredDays(entry, request, now) }))
-    .filter(candidate => candidate.coveredDayCount > 0)
     .sort((a, b) => b.coveredDayCount - a.coveredDayCount || b.entry.fetchedAt - a.entry.fetchedAt);
   return best?.entry;
 }

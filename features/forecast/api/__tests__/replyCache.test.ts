@@ -121,3 +121,11 @@ test('a write of user data to full storage evicts cached replies, pinned ones to
   await createEvictingStorage(storage, cache).setItem('marks', 'x'.repeat(REPLY_CHARS));
   expect(await storage.getItem('marks')).toHaveLength(REPLY_CHARS);
 });
+
+test('a one-day reply is found in the last hour of a 25-hour day', async () => {
+  const cache = await loadCache();
+  const request = createRequests({}, { dayCount: 1 }).tides;
+  const reply = createTidesReply({ firstDay: parseIsoDate('2027-10-31'), dayCount: 1 });
+  await cache.writeReply(request, reply, Date.parse('2027-10-31T10:00Z'));
+  expect(await cache.readReply(request, Date.parse('2027-10-31T23:30Z'))).toMatchObject({ reply });
+});
