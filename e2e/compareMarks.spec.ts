@@ -1,7 +1,7 @@
 import { parseIsoDate } from '~/lib/time';
 import { createTestMark, PIER } from '~/test/marks';
 import { getButton, setDevChoice } from './support/app';
-import { getComparedMarks, openPlanner } from './support/planner';
+import { chooseComparison, getComparedMarks, openPlanner } from './support/planner';
 import { expect, test } from './support/test';
 
 test('three of 500 marks are found by search and compared for Sunday', async ({ page }) => {
@@ -12,15 +12,7 @@ test('three of 500 marks are found by search and compared for Sunday', async ({ 
   await getButton(page, 'Compare marks').click();
   await expect(getComparedMarks(page)).toHaveCount(20);
 
-  await getButton(page, /^Choose marks/).click();
-  for (const name of ['Wreck 590', 'Wreck 333', 'Pier']) {
-    await page.getByRole('dialog').getByRole('searchbox').fill(name);
-    await page.getByRole('checkbox', { name: new RegExp(`^${name}`) }).click();
-  }
-  await getButton(page, 'Compare 3 marks').click();
-  await getButton(page, /^Choose a day/).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sunday 10 January' }).click();
-
+  await chooseComparison(page, ['Wreck 590', 'Wreck 333', 'Pier'], 'Sunday 10 January');
   await expect(getButton(page, 'Choose a day: Sun 10 Jan')).toBeVisible();
   await expect(getComparedMarks(page)).toHaveText([
     /^Pier.*24 of 24 hours.*Rough.*HW.*\d kn.*shore.*\d m/s,

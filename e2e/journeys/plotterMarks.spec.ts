@@ -3,7 +3,7 @@ import { createMarkLibrary } from '~/test/markLibrary';
 import { getButton, openApp, openSection } from '../support/app';
 import { downloadSharedFile } from '../support/download';
 import { pickGpxFile } from '../support/marks';
-import { getComparedMarks } from '../support/planner';
+import { chooseComparison, getComparedMarks } from '../support/planner';
 import { expect, test } from '../support/test';
 
 const PLOTTER_MARKS = createMarkLibrary(500);
@@ -27,14 +27,7 @@ test('a boat angler imports 500 plotter marks, compares three for Sunday and bac
 
   await openSection(page, 'Planner');
   await getButton(page, 'Compare marks').click();
-  await getButton(page, /^Choose marks/).click();
-  for (const name of ['Mark 128', 'Mark 333', 'Mark 460']) {
-    await page.getByRole('dialog').getByRole('searchbox').fill(name);
-    await page.getByRole('checkbox', { name: new RegExp(`^${name}`) }).click();
-  }
-  await getButton(page, 'Compare 3 marks').click();
-  await getButton(page, /^Choose a day/).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sunday 10 January' }).click();
+  await chooseComparison(page, ['Mark 128', 'Mark 333', 'Mark 460'], 'Sunday 10 January');
   await expect(getButton(page, 'Choose a day: Sun 10 Jan')).toBeVisible();
   await expect(getComparedMarks(page)).toHaveText([
     /^Mark 128.*Mixed.*HW\s08:00.*19 kn.*Weymouth/s,

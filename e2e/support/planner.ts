@@ -33,6 +33,22 @@ export function getComparedMarks(page: Page) {
   return page.getByRole('group', { name: 'Compared marks' }).getByRole('button');
 }
 
+/** On Compare marks, finds each mark by search, then picks the day. */
+export async function chooseComparison(
+  page: Page,
+  markNames: string[],
+  dayName: string,
+): Promise<void> {
+  await getButton(page, /^Choose marks/).click();
+  for (const name of markNames) {
+    await page.getByRole('dialog').getByRole('searchbox').fill(name);
+    await page.getByRole('checkbox', { name: new RegExp(`^${name}`) }).click();
+  }
+  await getButton(page, `Compare ${markNames.length} marks`).click();
+  await getButton(page, /^Choose a day/).click();
+  await page.getByRole('dialog').getByRole('button', { name: dayName }).click();
+}
+
 /** Pages to the last month, and returns the name of each day that has a fill badge. */
 export async function listBadgedDays(page: Page): Promise<string[]> {
   const monthHeading = page.getByRole('heading', { name: /^\w+ \d{4}$/ });
