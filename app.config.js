@@ -77,6 +77,7 @@ module.exports = {
     ['react-native-maps', { androidGoogleMapsApiKey: settings.ANDROID_MAPS_API_KEY }],
     './plugins/withAsyncStorageLimit',
   ],
+  experiments: { reactCompiler: true },
   // Read by services/buildConfig.ts.
   extra: {
     backendUrl: settings.BACKEND_URL.replace(/\/+$/, ''),

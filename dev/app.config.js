@@ -4,6 +4,7 @@ const {
   platforms,
   orientation,
   userInterfaceStyle,
+  experiments,
   extra,
 } = require('../app.config');
 
@@ -17,5 +18,6 @@ module.exports = {
   userInterfaceStyle,
   ios: { supportsTablet: true },
   web: { favicon: require.resolve('../assets/icon.png') },
+  experiments,
   extra,
 };

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { Button, Screen, ScreenHeader, showSaveError } from '~/components/ui';
 import { MarkEditor, useMarkDraftForm, type MarkDraft, type UnsavedMark } from '~/features/mark';
 import { TierLimitError } from '~/features/plus';
@@ -17,7 +18,7 @@ export function MarkEditorScreen({ title, initialDraft, onSave }: MarkEditorScre
   const navigation = useMarksNavigation();
   const openUpgrade = useOpenUpgrade();
   const form = useMarkDraftForm(initialDraft);
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [isSaved, setIsSaved] = useState(false);
 
   // In an effect, so that DiscardGuard has been released first.
