@@ -45,7 +45,7 @@ export function ClusteredMap({ SatelliteMap, marks, width, onPick }: ClusteredMa
       onPress: () => onPick([mark]),
     })),
     ...clusters.map(cluster => ({
-      id: `cluster-${cluster.id}`,
+      id: `cluster-${cluster.zoom}-${cluster.id}`,
       position: cluster.position,
       label: formatCount(cluster.markCount, 'mark'),
       content: <ClusterBubble markCount={cluster.markCount} />,
