@@ -1,5 +1,5 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Card, EmptyState, Heading, SearchBox, Stat } from '~/components/ui';
 import { MAX_SEARCH_LENGTH } from '~/contract';
@@ -14,7 +14,9 @@ export interface CoverageListProps extends Omit<CountryCardProps, 'country'> {
 export function CoverageList({ speciesCount, ...cardProps }: CoverageListProps) {
   const areas = listAreas();
   const [query, setQuery] = useState('');
-  const regions = useMemo(() => groupByRegion(searchAreas(areas, query)), [areas, query]);
+  const deferredQuery = useDeferredValue(query);
+  const regions = groupByRegion(searchAreas(areas, deferredQuery));
+  const rows = regions.flatMap(({ region, countries }) => [region, ...countries]);
 
   const totals = (
     <Card className='flex-row flex-wrap justify-between gap-x-4 gap-y-2'>
@@ -35,13 +37,14 @@ export function CoverageList({ speciesCount, ...cardProps }: CoverageListProps) 
         />
       </View>
       <FlatList
-        data={regions}
-        keyExtractor={group => group.region}
-        initialNumToRender={2}
-        maxToRenderPerBatch={1}
+        data={rows}
+        keyExtractor={row =>
+          typeof row === 'string' ? row : row.areas.map(area => area.code).join()
+        }
+        windowSize={5}
         keyboardShouldPersistTaps='handled'
         contentContainerClassName='px-4 pb-6'
-        ListHeaderComponent={query === '' ? totals : null}
+        ListHeaderComponent={deferredQuery === '' ? totals : null}
         ListEmptyComponent={
           <EmptyState
             icon={MapPinOff}
@@ -49,14 +52,13 @@ export function CoverageList({ speciesCount, ...cardProps }: CoverageListProps) 
             message='Try the name of the country. Tides, weather and light work on every coast, covered or not.'
           />
         }
-        renderItem={({ item }) => (
-          <View>
-            <Heading className='pb-2 pt-4'>{item.region}</Heading>
-            {item.countries.map(country => (
-              <CountryCard key={country.countryName} country={country} {...cardProps} />
-            ))}
-          </View>
-        )}
+        renderItem={({ item: row }) =>
+          typeof row === 'string' ? (
+            <Heading className='pb-2 pt-4'>{row}</Heading>
+          ) : (
+            <CountryCard country={row} {...cardProps} />
+          )
+        }
       />
     </View>
   );
