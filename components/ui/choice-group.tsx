@@ -50,7 +50,8 @@ export interface ChoiceGroupProps<Value extends string, Selection = Value> {
   onChange: (value: Selection) => void;
 }
 
-const GROUP_CLASSES = 'flex-row flex-wrap gap-2';
+// Roving focus re-renders every item on each press, so each item is a tab stop of its own.
+const GROUP_PROPS = { className: 'flex-row flex-wrap gap-2', rovingFocus: false };
 
 /** Picks exactly one choice. */
 export function ChoiceGroup<Value extends string>({
@@ -71,7 +72,7 @@ export function ChoiceGroup<Value extends string>({
       aria-label={label}
       value={value}
       onValueChange={handleValueChange}
-      className={GROUP_CLASSES}
+      {...GROUP_PROPS}
     >
       {choices.map(choice => (
         <ChoiceItem
@@ -120,7 +121,7 @@ export function MultiChoiceGroup<Value extends string>({
       aria-label={label}
       value={value}
       onValueChange={handleValueChange}
-      className={GROUP_CLASSES}
+      {...GROUP_PROPS}
     >
       {isCompact ? (
         <BalancedRow items={items} minItemWidth={MIN_TOUCH_TARGET_WIDTH} gap={2} />

@@ -17,6 +17,7 @@ export * from './list-row';
 export * from './open-link';
 export * from './progress-bar';
 export * from './save-error';
+export * from './saved-choice-group';
 export * from './screen-header';
 export * from './screen';
 export * from './search-box';

@@ -1,6 +1,6 @@
-import { ChoiceGroup, type Choice } from '~/components/ui';
+import { SavedChoiceGroup, type Choice } from '~/components/ui';
 import { LIGHT_LABELS, LIGHTS, TIDE_SIZE_LABELS, TIDE_SIZES } from '~/features/conditions';
-import { applyPrefs } from '../api/applyPrefs';
+import { editPrefs } from '../api/editPrefs';
 import { CRITERION_LABELS, type Criterion } from '../model/plannerPrefs';
 import { usePlannerPrefs } from '../store/prefsStore';
 import { TideEditor } from './TideEditor';
@@ -17,11 +17,11 @@ export function CriterionEditor({ criterion }: { criterion: Criterion }) {
   const prefs = usePlannerPrefs();
   if (criterion === 'tideMode') return <TideEditor />;
   return (
-    <ChoiceGroup
+    <SavedChoiceGroup
       label={CRITERION_LABELS[criterion]}
       choices={CHOICES[criterion]}
       value={prefs[criterion]}
-      onChange={value => applyPrefs({ [criterion]: value })}
+      onSave={value => editPrefs({ [criterion]: value })}
     />
   );
 }

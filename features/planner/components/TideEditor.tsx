@@ -1,7 +1,8 @@
 import { View } from 'react-native';
-import { ChoiceGroup, Stepper, type Choice } from '~/components/ui';
+import { SavedChoiceGroup, Stepper, type Choice } from '~/components/ui';
 import { TIDE_STATE_LABELS, TIDE_STATES, type TideState } from '~/features/conditions';
 import { applyPrefs } from '../api/applyPrefs';
+import { editPrefs } from '../api/editPrefs';
 import { CRITERION_LABELS, MAX_HOURS_FROM_TURN, type PlannerPrefs } from '../model/plannerPrefs';
 import { usePlannerPrefs } from '../store/prefsStore';
 
@@ -17,20 +18,20 @@ const TIDE_CHOICES: Choice<TideChoice>[] = [
 
 const HOUR_LIMITS = { min: 0, max: MAX_HOURS_FROM_TURN };
 
-function applyTideChoice(choice: TideChoice): void {
+function saveTideChoice(choice: TideChoice): Promise<void> {
   const isMode = choice === 'any' || choice === 'aroundHW' || choice === 'aroundLW';
-  applyPrefs(isMode ? { tideMode: choice } : { tideMode: 'state', tideState: choice });
+  return editPrefs(isMode ? { tideMode: choice } : { tideMode: 'state', tideState: choice });
 }
 
 export function TideEditor() {
   const { tideMode, tideState, hoursBefore, hoursAfter } = usePlannerPrefs();
   return (
     <View className='gap-3'>
-      <ChoiceGroup
+      <SavedChoiceGroup
         label={CRITERION_LABELS.tideMode}
         choices={TIDE_CHOICES}
         value={tideMode === 'state' ? tideState : tideMode}
-        onChange={applyTideChoice}
+        onSave={saveTideChoice}
       />
       {(tideMode === 'aroundHW' || tideMode === 'aroundLW') && (
         <>

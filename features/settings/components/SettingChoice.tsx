@@ -1,4 +1,4 @@
-import { ChoiceGroup, showSaveError } from '~/components/ui';
+import { SavedChoiceGroup } from '~/components/ui';
 import { SETTING_CHOICES, type ChoiceSettingName } from '../model/settingChoices';
 import { editSettings, useSetting } from '../store/settingsStore';
 
@@ -8,14 +8,13 @@ export interface SettingChoiceProps {
   label: string;
 }
 
-/** Saves each choice as it is made. */
 export function SettingChoice({ name, label }: SettingChoiceProps) {
   return (
-    <ChoiceGroup<string>
+    <SavedChoiceGroup<string>
       label={label}
       choices={SETTING_CHOICES[name]}
       value={useSetting(name)}
-      onChange={value => void editSettings({ [name]: value }).catch(showSaveError)}
+      onSave={value => editSettings({ [name]: value })}
     />
   );
 }
