@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { EmptyState, ScreenScroll } from '~/components/ui';
 import { MarkCardList, type Mark, type MarkSelection } from '~/features/mark';
+import { useDeferredFocus } from '../navigation/useDeferredFocus';
 import { MarkMenu } from './MarkMenu';
 import { useOpenTimeline } from './useMarksNavigation';
 
@@ -12,7 +12,7 @@ export interface MarkLibraryProps {
 }
 
 export function MarkLibrary({ listedMarks, selection }: MarkLibraryProps) {
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredFocus();
   const openTimeline = useOpenTimeline();
   const [menuMark, setMenuMark] = useState<Mark | null>(null);
 

@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
-import { Button, Screen, SearchBox } from '~/components/ui';
+import { useState } from 'react';
+import { Button, Screen } from '~/components/ui';
 import { marksTable, useGpxImport, useMarkSelection, useSortedMarks } from '~/features/mark';
 import { TrialNotice } from '~/features/plus';
 import { StorageNotices } from '../StorageNotices';
 import { FirstMarkPrompt } from './FirstMarkPrompt';
 import { GpxImportFlow } from './GpxImportFlow';
 import { MarkLibrary } from './MarkLibrary';
+import { MarkSearchBox } from './MarkSearchBox';
 import { MarksHeader } from './MarksHeader';
 import { SelectionActions } from './SelectionActions';
 import { SelectionHeader } from './SelectionHeader';
@@ -18,7 +18,7 @@ export function MarksScreen() {
   const hasMarks = marksTable.useStore(state => state.rows.length > 0);
   /** `null` while the search box is closed. */
   const [query, setQuery] = useState<string | null>(null);
-  const listedMarks = useSortedMarks(useDeferredValue(query ?? ''));
+  const listedMarks = useSortedMarks(query ?? '');
   const selection = useMarkSelection();
   const gpxImport = useGpxImport();
   const openAddMark = useOpenAddMark();
@@ -56,16 +56,7 @@ export function MarksScreen() {
     <Screen header={header} footer={footer}>
       <StorageNotices />
       <TrialNotice />
-      {query !== null && (
-        <View className='px-4 pb-1.5'>
-          <SearchBox
-            autoFocus
-            label='Search names and notes'
-            value={query}
-            onChangeText={setQuery}
-          />
-        </View>
-      )}
+      {query !== null && <MarkSearchBox onQueryChange={setQuery} />}
       {hasMarks && <MarkLibrary listedMarks={listedMarks} selection={selection} />}
       {!hasMarks && isWritable && <FirstMarkPrompt onImport={gpxImport.start} />}
       <GpxImportFlow gpxImport={gpxImport} />

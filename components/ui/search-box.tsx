@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -13,6 +14,8 @@ export interface SearchBoxProps extends Omit<InputProps, 'className'> {
 }
 
 export function SearchBox({ label, ...props }: SearchBoxProps) {
+  // Deferred, so that the first character does not wait for the Clear button.
+  const hasText = useDeferredValue(props.value !== '');
   return (
     <View className='justify-center'>
       <Input
@@ -22,13 +25,13 @@ export function SearchBox({ label, ...props }: SearchBoxProps) {
         autoCapitalize='none'
         autoCorrect={false}
         enterKeyHint='search'
-        className={props.value === '' ? 'pl-11' : 'px-11'}
+        className={hasText ? 'px-11' : 'pl-11'}
         {...props}
       />
       <View className='pointer-events-none absolute left-3.5'>
         <Icon as={Search} color='muted-foreground' />
       </View>
-      {props.value !== '' && (
+      {hasText && (
         <IconButton
           icon={X}
           label='Clear search'

@@ -4,7 +4,6 @@ import { useFormatter } from '~/features/settings';
 import type { EpochDay } from '~/lib/time';
 import type { TimeZone } from '~/lib/timeZone';
 import type { MarkPlan } from '../hooks/useMarkPlan';
-import { usePlannerPrefs } from '../store/prefsStore';
 import { describeMatch } from '../util/describeMatch';
 import { toWish } from '../util/toWish';
 import { ForecastCaveats } from './ForecastCaveats';
@@ -27,9 +26,8 @@ export interface ClosestMatchesProps {
 }
 
 export function ClosestMatches({ plan, zone, onOpenDay, onCompareMarks }: ClosestMatchesProps) {
-  const prefs = usePlannerPrefs();
+  const { prefs, closestMatches: matches } = plan;
   const context = { wish: toWish(prefs), zone, formatter: useFormatter() };
-  const matches = plan.closestMatches;
   const forecastReply = plan.forecast.replies.forecast;
   const showsWeather = matches.some(match => match.matchingHours.some(hour => hour.comfort));
 

@@ -1,7 +1,6 @@
 import { Card } from '~/components/ui';
 import type { EpochDay } from '~/lib/time';
 import type { MarkPlan } from '../hooks/useMarkPlan';
-import { usePlannerPrefs } from '../store/prefsStore';
 import { containsDay } from '../util/calendar';
 import { DayCell } from './DayCell';
 import { FillLegend } from './FillLegend';
@@ -13,8 +12,7 @@ export interface PlanCalendarCardProps {
 }
 
 export function PlanCalendarCard({ plan, onOpenDay }: PlanCalendarCardProps) {
-  const { days, forecast, mark, span, today } = plan;
-  const { showMoon } = usePlannerPrefs();
+  const { days, forecast, mark, prefs, span, today } = plan;
 
   function findMoon(day: EpochDay) {
     const sky = forecast.conditions?.skyDays.find(candidate => candidate.day === day);
@@ -27,7 +25,7 @@ export function PlanCalendarCard({ plan, onOpenDay }: PlanCalendarCardProps) {
       <DayCell
         day={day}
         plannerDay={days.find(candidate => candidate.day === day)}
-        moon={showMoon && isInSpan ? findMoon(day) : undefined}
+        moon={prefs.showMoon && isInSpan ? findMoon(day) : undefined}
         isHighlighted={day === today}
         isDisabled={!isInSpan}
         onPress={() => onOpenDay(day)}

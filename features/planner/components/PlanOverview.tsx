@@ -5,7 +5,6 @@ import type { Mark } from '~/features/mark';
 import type { EpochDay } from '~/lib/time';
 import { useMarkPlan } from '../hooks/useMarkPlan';
 import type { Criterion } from '../model/plannerPrefs';
-import { usePlannerPrefs } from '../store/prefsStore';
 import { isMatch } from '../util/planDay';
 import { getRemainingTrip } from '../util/planSpan';
 import { toTimelineSession, type TimelineSession } from '../util/toTimelineSession';
@@ -36,7 +35,7 @@ export function PlanOverview({
   const plan = useMarkPlan(mark);
   const [editedCriterion, setEditedCriterion] = useState<Criterion | null>(null);
   const { days, forecast, span } = plan;
-  const trip = getRemainingTrip(usePlannerPrefs().trip, plan.today);
+  const trip = getRemainingTrip(plan.prefs.trip, plan.today);
   const zone = forecast.conditions?.zone;
   const hasResults =
     zone !== undefined && (plan.dataStatus === 'complete' || plan.knownDayCount > 0);

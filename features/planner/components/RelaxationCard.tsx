@@ -2,20 +2,19 @@ import { View } from 'react-native';
 import { Button, Card, Heading, Text, TextColumn } from '~/components/ui';
 import { formatCount } from '~/lib/text';
 import { applyPrefs } from '../api/applyPrefs';
+import type { MarkPlan } from '../hooks/useMarkPlan';
 import { CRITERION_LABELS, type Criterion } from '../model/plannerPrefs';
-import { usePlannerPrefs } from '../store/prefsStore';
-import type { Plan } from '../util/buildPlan';
 import { describeCause, describeRelaxation, listCauses } from '../util/describeRelaxations';
 import { relaxCriteria } from '../util/listRelaxations';
 
 export interface RelaxationCardProps {
-  plan: Plan;
+  plan: MarkPlan;
   onEditCriterion: (criterion: Criterion) => void;
 }
 
 /** Says which preferences rule the days out, and what dropping each would give. */
 export function RelaxationCard({ plan, onEditCriterion }: RelaxationCardProps) {
-  const prefs = usePlannerPrefs();
+  const { prefs } = plan;
   return (
     <Card className='gap-3 border-accent bg-accent'>
       <Heading className='text-base'>{describeCause(plan, prefs)}</Heading>

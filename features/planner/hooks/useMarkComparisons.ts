@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useSiteComparison } from '~/features/forecast';
 import type { Mark } from '~/features/mark';
 import { useNow } from '~/hooks/useNow';
@@ -26,5 +26,6 @@ export function useMarkComparisons(
     });
   }, [marks, forecasts, origin, day, fishingWindow, prefs, now]);
 
-  return { comparisons, forecasts };
+  // Each mark's four replies arrive one by one, and deferring merges their renders.
+  return { comparisons: useDeferredValue(comparisons), forecasts };
 }

@@ -3,6 +3,7 @@ import { useSiteForecast, useUtcToday, type SiteForecast } from '~/features/fore
 import type { Mark } from '~/features/mark';
 import { useNow } from '~/hooks/useNow';
 import type { EpochDay } from '~/lib/time';
+import type { PlannerPrefs } from '../model/plannerPrefs';
 import type { DaySpan } from '../model/trip';
 import { usePlannerPrefs } from '../store/prefsStore';
 import { useFishingWindows } from '../store/windowsTable';
@@ -14,6 +15,8 @@ import { toWish } from '../util/toWish';
 
 export interface MarkPlan extends Plan {
   mark: Mark;
+  /** The preferences that gave this plan, which can be one render behind the saved ones. */
+  prefs: PlannerPrefs;
   forecast: SiteForecast;
   /** The date at the mark, or in UTC until a reply gives the mark's zone. */
   today: EpochDay;
@@ -39,5 +42,5 @@ export function useMarkPlan(mark: Mark): MarkPlan {
   const plan = useMemo(() => buildPlan(windowDays, prefs, now), [windowDays, prefs, now]);
 
   const dataStatus = getDataStatus(mark, forecast, plan, toWish(prefs));
-  return { ...plan, mark, forecast, today, span, dataStatus };
+  return { ...plan, mark, prefs, forecast, today, span, dataStatus };
 }

@@ -32,13 +32,18 @@ export function PictureEditor({
     dayCount: 1,
     hidesName: false,
   }));
-  const options = useMemo(() => fitOptions(draft, days.length), [draft, days.length]);
-  const picture = useMemo(
-    () => buildPicture({ mark, replies, conditions, today, formatter }, options),
-    [mark, replies, conditions, today, formatter, options],
+  const options = fitOptions(draft, days.length);
+  const input = useMemo(
+    () => ({ mark, replies, conditions, today, formatter }),
+    [mark, replies, conditions, today, formatter],
   );
-  const previewedPicture = useDeferredValue(picture);
-  const { sendPicture, isBusy } = useSendPicture(picture);
+  const previewDraft = useDeferredValue(draft);
+  const preview = useMemo(
+    () => buildPicture(input, fitOptions(previewDraft, days.length)),
+    [input, previewDraft, days.length],
+  );
+  // Never the preview's picture, which can still show a name that has just been hidden.
+  const { sendPicture, isBusy } = useSendPicture(() => buildPicture(input, options));
 
   return (
     <Screen
@@ -52,7 +57,7 @@ export function PictureEditor({
           onChange={changes => setDraft({ ...options, ...changes })}
           onLockedDayCount={onLockedDayCount}
         />
-        <PicturePreview picture={previewedPicture} />
+        <PicturePreview picture={preview} />
       </ScreenScroll>
     </Screen>
   );

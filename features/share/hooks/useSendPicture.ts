@@ -2,12 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { showToast } from '~/components/ui';
 import { useCanvasFonts } from '~/features/timeline';
 import { useServices } from '~/hooks/useServices';
+import { waitForNextFrame } from '~/lib/waitForNextFrame';
 import type { SharePicture } from '../model/picture';
 import { renderPng } from '../util/renderPng';
 
-const SPINNER_DELAY_MS = 50;
-
-export function useSendPicture(picture: SharePicture): {
+export function useSendPicture(getPicture: () => SharePicture): {
   sendPicture: () => void;
   isBusy: boolean;
 } {
@@ -16,8 +15,9 @@ export function useSendPicture(picture: SharePicture): {
   const { mutate, isPending } = useMutation({
     async mutationFn() {
       if (!fonts) throw new Error('The canvas fonts are not loaded');
-      // Encoding blocks JavaScript, so the button's spinner is given time to appear first.
-      await new Promise(resolve => setTimeout(resolve, SPINNER_DELAY_MS));
+      // Encoding blocks JavaScript, so the button's spinner is drawn first.
+      await waitForNextFrame();
+      const picture = getPicture();
       const content = renderPng(picture, fonts);
       await files.shareFile({
         name: picture.fileName,

@@ -1,5 +1,6 @@
 import { SearchBox, type SearchBoxProps } from '~/components/ui';
 import { MAX_SEARCH_LENGTH } from '~/contract';
+import { waitForNextFrame } from '~/lib/waitForNextFrame';
 import { loadSearchIndex } from '../api/searchIndex';
 
 /** Builds the search index while the keyboard opens, so that the first keystroke does not wait. */
@@ -8,7 +9,7 @@ export function SpeciesSearchBox(props: Pick<SearchBoxProps, 'value' | 'onChange
     <SearchBox
       label='Search species'
       maxLength={MAX_SEARCH_LENGTH}
-      onFocus={loadSearchIndex}
+      onFocus={() => void waitForNextFrame().then(loadSearchIndex)}
       {...props}
     />
   );

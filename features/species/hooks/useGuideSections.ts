@@ -8,7 +8,7 @@ import { useStarredIds } from './useStarredIds';
 /** The guide's list, with the view and month that it shows. It may lag a keystroke behind. */
 export function useGuideSections({ area, currentMonth }: GuideLocation) {
   const view = useDeferredValue(useGuideView());
-  const starredIds = useStarredIds();
+  const starredIds = useDeferredValue(useStarredIds());
   const month = useTierLimits().hasAllMonths ? (view.month ?? currentMonth) : currentMonth;
 
   return useMemo(() => {

@@ -57,11 +57,12 @@ export function TimelineChart({
     [isWithinForecast, conditions.hasFlow],
   );
 
+  const height = size?.height;
   const scene = useMemo(() => {
-    if (!size) return null;
-    const layout = createLayout(rowNames, size.height / zoom);
+    if (height === undefined) return null;
+    const layout = createLayout(rowNames, height / zoom);
     return buildScene({ conditions, layout, formatter, palette, latitude, showsMoon, highlights });
-  }, [size, rowNames, zoom, conditions, formatter, palette, latitude, showsMoon, highlights]);
+  }, [height, rowNames, zoom, conditions, formatter, palette, latitude, showsMoon, highlights]);
 
   return (
     <View

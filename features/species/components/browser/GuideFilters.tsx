@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ChoiceGroup, MultiChoiceGroup, TextColumn, type Choice } from '~/components/ui';
-import { isSearchQuery } from '../../api/listSections';
 import type { GuideTab } from '../../model/guideList';
 import type { Access } from '../../model/species';
 import { editGuideView, useGuideView } from '../../store/guideViewStore';
@@ -17,12 +16,18 @@ const ACCESS_CHOICES: Choice<Access>[] = [
   { value: 'boat', label: 'Boat' },
 ];
 
-/** `children` are further controls, beside the Shore and Boat filters. */
-export function GuideFilters({ children }: { children: ReactNode }) {
-  const { query, tab, access } = useGuideView();
+interface GuideFiltersProps {
+  showsTabs: boolean;
+  /** Further controls, beside the Shore and Boat filters. */
+  children: ReactNode;
+}
+
+export function GuideFilters({ showsTabs, children }: GuideFiltersProps) {
+  const tab = useGuideView(view => view.tab);
+  const access = useGuideView(view => view.access);
   return (
     <>
-      {!isSearchQuery(query) && (
+      {showsTabs && (
         <ChoiceGroup
           label='List'
           choices={TABS}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { isSearchQuery } from '../../api/listSections';
 import { useGuideSections } from '../../hooks/useGuideSections';
 import type { GuideLocation } from '../../model/guideLocation';
 import type { OpenUpgrade } from '../../model/upgrade';
@@ -33,10 +34,10 @@ export function SpeciesBrowser({
 
   const header = (
     <View className='gap-2 pb-2'>
-      <GuideFilters>
+      <GuideFilters showsTabs={!isSearchQuery(view.query)}>
         {area && <MonthButton month={month} currentMonth={currentMonth} onUpgrade={onUpgrade} />}
       </GuideFilters>
-      {area && query === '' && <AreaRow area={area} onPress={onOpenCoverage} />}
+      {area && view.query === '' && <AreaRow area={area} onPress={onOpenCoverage} />}
     </View>
   );
 
