@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { GOLDEN_GATE, PIER, SYDNEY_HEADS } from '~/test/marks';
 import { getButton, openApp, openSection, setDevChoice, type AppOptions } from './support/app';
 import { expect, test } from './support/test';
+import { waitForIdle } from './support/waitForIdle';
 
 const START_TRIAL = 'Start 7-day free trial';
 
@@ -22,7 +23,12 @@ async function runInDevPanel(page: Page, action: () => Promise<void>): Promise<v
 }
 
 function advanceClock(page: Page, step: '+1 day' | '+30 days', clickCount = 1): Promise<void> {
-  return runInDevPanel(page, () => getButton(page, step).click({ clickCount }));
+  return runInDevPanel(page, async () => {
+    for (let clickIndex = 0; clickIndex < clickCount; clickIndex += 1) {
+      await getButton(page, step).click();
+      await waitForIdle(page);
+    }
+  });
 }
 
 function expectReminders(page: Page, expected: RegExp[]): Promise<void> {

@@ -51,9 +51,15 @@ export async function launchApp(tables = {}, windowSize = PHONE_SIZE) {
   await settleApp();
 }
 
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+export async function pressElement(element) {
+  fireEvent.press(element);
+  // The action runs a frame after the press, and `act` renders nothing until it returns.
+  await act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
   await settleApp();
+}
+
+export async function pressButton(name) {
+  await pressElement(screen.getByRole('button', { name }));
 }
 
 export async function typeText(label, text) {
@@ -65,8 +71,7 @@ export async function openSection(name) {
   await pressButton('Open menu');
   // The drawer unhides itself through animated props, which do not reach Jest's tree.
   const sidebar = within(screen.UNSAFE_getByProps({ role: 'navigation' }));
-  fireEvent.press(sidebar.getByText(name, { includeHiddenElements: true }));
-  await settleApp();
+  await pressElement(sidebar.getByText(name, { includeHiddenElements: true }));
 }
 
 export async function resumeAppAt(isoInstant) {

@@ -9,8 +9,8 @@ import {
   launchApp,
   openSection,
   pressButton,
+  pressElement,
   resumeAppAt,
-  settleApp,
   TABLET_SIZE,
   typeText,
 } from './appDriver';
@@ -50,8 +50,7 @@ describe('marks', () => {
   it('shows the card of a pin on the map', async () => {
     await launchApp();
     await pressButton('Map of marks');
-    fireEvent.press(screen.getByLabelText('Pier'));
-    await settleApp();
+    await pressElement(screen.getByLabelText('Pier'));
     expect(screen.getByLabelText('Options for Pier')).toBeOnTheScreen();
   });
 

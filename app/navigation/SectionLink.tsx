@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable } from 'react-native';
-import { Icon, Text } from '~/components/ui';
+import { ActionPressable, Icon, Text } from '~/components/ui';
 import { mergeClasses } from '~/lib/mergeClasses';
 
 export interface SectionLinkProps {
@@ -12,12 +11,13 @@ export interface SectionLinkProps {
 
 export function SectionLink({ label, icon, isCurrent, onPress }: SectionLinkProps) {
   return (
-    <Pressable
+    <ActionPressable
       role='button'
       aria-current={isCurrent ? 'page' : undefined}
       accessibilityState={{ selected: isCurrent }}
+      feedback='background'
       className={mergeClasses(
-        'min-h-[52px] flex-row items-center gap-4 rounded-xl px-3 active:bg-muted',
+        'min-h-[52px] flex-row items-center gap-4 rounded-xl px-3',
         isCurrent && 'bg-accent',
       )}
       onPress={onPress}
@@ -26,6 +26,6 @@ export function SectionLink({ label, icon, isCurrent, onPress }: SectionLinkProp
       <Text variant='strong' className={isCurrent ? 'text-primary' : undefined}>
         {label}
       </Text>
-    </Pressable>
+    </ActionPressable>
   );
 }

@@ -1,7 +1,44 @@
-import { startTransition } from 'react';
+import { useTransition } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
+import { mergeClasses } from '~/lib/mergeClasses';
+import { waitForNextFrame } from '~/lib/waitForNextFrame';
 
-/** Runs `onPress` as a transition, so the press shows at once while what it opens is rendering. */
-export function ActionPressable({ onPress, ...props }: PressableProps) {
-  return <Pressable onPress={event => startTransition(() => onPress?.(event))} {...props} />;
+const FEEDBACK_CLASSES = {
+  opacity: { idle: 'active:opacity-70', pending: 'opacity-70 active:opacity-70' },
+  background: { idle: 'active:bg-muted', pending: 'bg-muted active:bg-muted' },
+};
+
+export interface ActionPressableProps extends Omit<PressableProps, 'onPress'> {
+  /** The style that shows a press. */
+  feedback?: keyof typeof FEEDBACK_CLASSES;
+  onPress: () => void;
+}
+
+/** Looks pressed, and ignores further presses, until the result of `onPress` has rendered. */
+export function ActionPressable({
+  feedback = 'opacity',
+  className,
+  onPress,
+  ...props
+}: ActionPressableProps) {
+  const [isPending, startTransition] = useTransition();
+  const feedbackClasses = FEEDBACK_CLASSES[feedback][isPending ? 'pending' : 'idle'];
+
+  function handlePress() {
+    if (isPending) return;
+    startTransition(async () => {
+      // Navigation and store updates render synchronously, which would delay the pending style.
+      await waitForNextFrame();
+      // An `await` ends the scope of the outer transition.
+      startTransition(onPress);
+    });
+  }
+
+  return (
+    <Pressable
+      className={mergeClasses(className, feedbackClasses)}
+      onPress={handlePress}
+      {...props}
+    />
+  );
 }

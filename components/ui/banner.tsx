@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { mergeClasses } from '~/lib/mergeClasses';
+import { ActionPressable } from './action-pressable';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -27,15 +28,15 @@ export function Banner({ icon, message, tone = 'info', action, className }: Bann
       <Icon as={icon} size={16} color={isWarning ? 'warning-foreground' : 'primary'} />
       <Text className={mergeClasses('flex-1 py-2 text-sm', textColor)}>{message}</Text>
       {action && (
-        <Pressable
+        <ActionPressable
           role='button'
-          className='min-h-11 min-w-11 max-w-[40%] justify-center active:opacity-70'
+          className='min-h-11 min-w-11 max-w-[40%] justify-center'
           onPress={action.onPress}
         >
           <Text variant='label' className={mergeClasses('text-right underline', textColor)}>
             {action.label}
           </Text>
-        </Pressable>
+        </ActionPressable>
       )}
     </View>
   );

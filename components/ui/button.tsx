@@ -1,14 +1,14 @@
 import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, type PressableProps } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useTheme } from '~/hooks/useTheme';
 import { mergeClasses } from '~/lib/mergeClasses';
-import { ActionPressable } from './action-pressable';
 import type { ColorRole } from '~/lib/theme/palette';
+import { ActionPressable, type ActionPressableProps } from './action-pressable';
 import { Icon } from './icon';
 import { Text } from './text';
 
-const buttonClasses = cva('flex-row items-center justify-center gap-2 active:opacity-70', {
+const buttonClasses = cva('flex-row items-center justify-center gap-2', {
   variants: {
     variant: {
       primary: 'bg-primary',
@@ -32,7 +32,7 @@ const CONTENT_COLORS = {
   destructive: 'destructive-foreground',
 } satisfies Record<string, ColorRole>;
 
-export interface ButtonProps extends Omit<PressableProps, 'children'> {
+export interface ButtonProps extends Omit<ActionPressableProps, 'children'> {
   label: string;
   icon?: LucideIcon;
   variant?: keyof typeof CONTENT_COLORS;

@@ -1,6 +1,6 @@
-import { View, type PressableProps, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { mergeClasses } from '~/lib/mergeClasses';
-import { ActionPressable } from './action-pressable';
+import { ActionPressable, type ActionPressableProps } from './action-pressable';
 
 const CARD_CLASSES = 'rounded-2xl border border-border bg-card p-4';
 
@@ -8,11 +8,12 @@ export function Card({ className, ...props }: ViewProps) {
   return <View className={mergeClasses(CARD_CLASSES, className)} {...props} />;
 }
 
-export function PressableCard({ className, ...props }: PressableProps) {
+export function PressableCard({ className, ...props }: ActionPressableProps) {
   return (
     <ActionPressable
       role='button'
-      className={mergeClasses(CARD_CLASSES, 'active:bg-muted', className)}
+      feedback='background'
+      className={mergeClasses(CARD_CLASSES, className)}
       {...props}
     />
   );

@@ -1,11 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type PressableProps } from 'react-native';
 import { mergeClasses } from '~/lib/mergeClasses';
-import { ActionPressable } from './action-pressable';
+import { ActionPressable, type ActionPressableProps } from './action-pressable';
 import { Icon, type IconProps } from './icon';
 
 export interface IconButtonProps
-  extends Omit<PressableProps, 'children'>, Pick<IconProps, 'color' | 'isFilled'> {
+  extends Omit<ActionPressableProps, 'children'>, Pick<IconProps, 'color' | 'isFilled'> {
   icon: LucideIcon;
   /** The accessible name. */
   label: string;
@@ -25,8 +24,9 @@ export function IconButton({
     <ActionPressable
       role='button'
       aria-label={label}
+      feedback='background'
       className={mergeClasses(
-        'h-11 w-11 items-center justify-center rounded-full active:bg-muted',
+        'h-11 w-11 items-center justify-center rounded-full',
         isOutlined && 'border border-border bg-card',
         props.disabled && 'opacity-40',
         className,

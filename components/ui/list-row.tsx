@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View, type PressableProps } from 'react-native';
+import { View } from 'react-native';
 import { mergeClasses } from '~/lib/mergeClasses';
-import { ActionPressable } from './action-pressable';
+import { ActionPressable, type ActionPressableProps } from './action-pressable';
 import { Icon } from './icon';
 import { Text } from './text';
 
-export interface ListRowProps extends Omit<PressableProps, 'children'> {
+export interface ListRowProps extends Omit<ActionPressableProps, 'children'> {
   title: string;
   description?: string;
   icon?: LucideIcon;
@@ -29,8 +29,9 @@ export function ListRow({
     <ActionPressable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
+      feedback='background'
       className={mergeClasses(
-        'min-h-12 flex-row items-center gap-3 rounded-xl px-3 py-2 active:bg-muted',
+        'min-h-12 flex-row items-center gap-3 rounded-xl px-3 py-2',
         isSelected && 'bg-accent',
         className,
       )}

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { ActionPressable } from './action-pressable';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -53,15 +54,15 @@ export function ToastHost() {
     >
       <Text className='flex-1 py-2 text-sm text-background'>{toast.message}</Text>
       {toast.action && (
-        <Pressable
+        <ActionPressable
           role='button'
-          className='min-h-11 justify-center px-3 active:opacity-70'
+          className='min-h-11 justify-center px-3'
           onPress={handleAction}
         >
           <Text variant='label' className='text-background underline'>
             {toast.action.label}
           </Text>
-        </Pressable>
+        </ActionPressable>
       )}
       <IconButton icon={X} label='Dismiss' color='background' onPress={dismissToast} />
     </View>

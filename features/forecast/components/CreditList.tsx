@@ -1,6 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Pressable, View } from 'react-native';
-import { Icon, openLink, Text } from '~/components/ui';
+import { View } from 'react-native';
+import { ActionPressable, Icon, openLink, Text } from '~/components/ui';
 import type { Credit } from '~/contract';
 
 function CreditRow({ text, url }: Credit) {
@@ -11,16 +11,16 @@ function CreditRow({ text, url }: Credit) {
       </Text>
     );
   return (
-    <Pressable
+    <ActionPressable
       role='link'
-      className='min-h-11 flex-row items-center gap-3 py-3 active:opacity-70'
+      className='min-h-11 flex-row items-center gap-3 py-3'
       onPress={() => openLink(url)}
     >
       <View className='flex-1'>
         <Text variant='detail'>{text}</Text>
       </View>
       <Icon as={ExternalLink} size={18} color='primary' />
-    </Pressable>
+    </ActionPressable>
   );
 }
 

@@ -1,5 +1,5 @@
-import { Pressable, View } from 'react-native';
-import { Text } from '~/components/ui';
+import { View } from 'react-native';
+import { ActionPressable, Text } from '~/components/ui';
 import { describeMoonPhase } from '~/features/conditions';
 import { formatDay } from '~/lib/format';
 import { mergeClasses } from '~/lib/mergeClasses';
@@ -34,12 +34,13 @@ export function DayCell({
     moon && describeMoonPhase(moon.phase),
   ];
   return (
-    <Pressable
+    <ActionPressable
       role='button'
       aria-label={joinDetails(nameParts, ', ')}
       disabled={isDisabled}
+      feedback='background'
       className={mergeClasses(
-        'items-center gap-[2px] rounded-xl border border-transparent py-[2px] active:bg-muted',
+        'items-center gap-[2px] rounded-xl border border-transparent py-[2px]',
         isHighlighted && 'border-primary',
         isDisabled && 'opacity-40',
       )}
@@ -58,6 +59,6 @@ export function DayCell({
         )}
       </View>
       {moon && <MoonGlyph {...moon} />}
-    </Pressable>
+    </ActionPressable>
   );
 }

@@ -1,6 +1,6 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { Pressable, View } from 'react-native';
-import { Card, IconButton, Text } from '~/components/ui';
+import { View } from 'react-native';
+import { ActionPressable, Card, IconButton, Text } from '~/components/ui';
 import { describeMoonPhase } from '~/features/conditions';
 import type { Mark } from '~/features/mark';
 import { formatDay } from '~/lib/format';
@@ -24,10 +24,10 @@ export function MatchCard({ mark, match, description, showMoon, onOpen }: MatchC
   const moonPhase = markDays[0]?.sky?.moonPhase;
   return (
     <Card role='listitem' className='flex-row items-center overflow-hidden p-0 pr-1'>
-      <Pressable
+      <ActionPressable
         role='button'
         accessibilityHint='Opens the timeline'
-        className='flex-1 flex-row items-center gap-3 py-3 pl-3 active:opacity-70'
+        className='flex-1 flex-row items-center gap-3 py-3 pl-3'
         onPress={onOpen}
       >
         <FillRing fill={fill} fraction={fraction} label={formatDay(day, 'dayOfMonth')} />
@@ -49,7 +49,7 @@ export function MatchCard({ mark, match, description, showMoon, onOpen }: MatchC
             </View>
           )}
         </View>
-      </Pressable>
+      </ActionPressable>
       <IconButton
         icon={CalendarPlus}
         label={`Add to calendar: ${formatDay(day, 'long')}`}

@@ -17,7 +17,7 @@ export function ComfortButton({ reading }: { reading: Reading }) {
       <ActionPressable
         role='button'
         accessibilityHint='Explains this rating'
-        className='min-h-11 max-w-full justify-center active:opacity-70'
+        className='min-h-11 max-w-full justify-center'
         onPress={() => setIsExplaining(true)}
       >
         {badge}

@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
-import { Icon, Text } from '~/components/ui';
+import { View } from 'react-native';
+import { ActionPressable, Icon, Text } from '~/components/ui';
 import type { MarkDay } from '~/features/conditions';
 import { formatDay } from '~/lib/format';
 import { mergeClasses } from '~/lib/mergeClasses';
@@ -28,13 +28,13 @@ export const DayChip = memo(function DayChip({
   const dayOfMonth = formatDay(day, 'dayOfMonth');
   const textColor = isSelected && 'text-primary-foreground';
   return (
-    <Pressable
+    <ActionPressable
       role={markDay ? 'radio' : 'button'}
       aria-checked={markDay && isSelected}
       aria-label={markDay ? undefined : `${weekday} ${dayOfMonth}, locked`}
       accessibilityHint={markDay && describeDayComfort(markDay)}
       className={mergeClasses(
-        'min-w-[3.25rem] items-center rounded-xl border p-1 active:opacity-70',
+        'min-w-[3.25rem] items-center rounded-xl border p-1',
         isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
       )}
       onPress={() => onPress(day)}
@@ -55,6 +55,6 @@ export const DayChip = memo(function DayChip({
           <Icon as={Lock} size={12} color='muted-foreground' />
         )}
       </View>
-    </Pressable>
+    </ActionPressable>
   );
 });

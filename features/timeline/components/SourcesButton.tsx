@@ -19,7 +19,7 @@ export function SourcesButton({ replies }: { replies: Partial<Replies> }) {
     <>
       <ActionPressable
         role='button'
-        className='min-h-11 justify-center active:opacity-60'
+        className='min-h-11 justify-center'
         onPress={() => setIsOpen(true)}
       >
         {provenance && <Text variant='caption'>{joinDetails(provenance)}</Text>}

@@ -25,7 +25,7 @@ export function StationButton({ mark, replies, isUnderTitle }: StationButtonProp
         role='button'
         accessibilityHint='Opens the station picker'
         className={mergeClasses(
-          'max-w-full flex-row items-center gap-1 self-start active:opacity-60',
+          'max-w-full flex-row items-center gap-1 self-start',
           isUnderTitle ? '-mt-7 pt-7' : 'min-h-11 px-4',
         )}
         onPress={() => setIsPickerOpen(true)}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
-import { Text } from '~/components/ui';
+import { View } from 'react-native';
+import { ActionPressable, Text } from '~/components/ui';
 import { useFormatter } from '~/features/settings';
 import { useNow } from '~/hooks/useNow';
 import { mergeClasses } from '~/lib/mergeClasses';
@@ -31,12 +31,13 @@ export const MarkRow = memo(function MarkRow({
     .map(turn => `${turn.type} ${formatter.formatTime(turn.time, conditions.zone)}`)
     .join(' · ');
   return (
-    <Pressable
+    <ActionPressable
       role='button'
       aria-current={isSelected}
       accessibilityState={{ selected: isSelected }}
+      feedback='background'
       className={mergeClasses(
-        'mb-1 rounded-xl border px-3 py-2.5 active:bg-muted',
+        'mb-1 rounded-xl border px-3 py-2.5',
         isSelected ? 'border-primary' : 'border-transparent',
       )}
       onPress={() => onPress(mark)}
@@ -49,6 +50,6 @@ export const MarkRow = memo(function MarkRow({
       </View>
       <Text variant='detail'>{nextTurns || MARK_KIND_DISPLAY[mark.kind].label}</Text>
       {conditions && <MarkClockNote zone={conditions.zone} />}
-    </Pressable>
+    </ActionPressable>
   );
 });
