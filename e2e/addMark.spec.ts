@@ -1,37 +1,37 @@
 import type { Page } from '@playwright/test';
 import { GOLDEN_GATE, PIER, SYDNEY_HEADS } from '~/test/marks';
 import { getButton, openApp, setDevChoice } from './support/app';
-import { expect, test } from './support/test';
+import { expect, isolatedTest, test } from './support/test';
 
 function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
-test('acceptance check 1: a fresh install is empty, and asks for location only on a tap', async ({
-  page,
-  context,
-}) => {
-  let requestCount = 0;
-  await context.grantPermissions(['geolocation']);
-  await context.setGeolocation({ latitude: 50.25, longitude: -4.5 });
-  await page.exposeFunction('countLocationRequest', () => (requestCount += 1));
-  await page.addInitScript(`
+isolatedTest(
+  'acceptance check 1: a fresh install is empty, and asks for location only on a tap',
+  async ({ page, context }) => {
+    let requestCount = 0;
+    await context.grantPermissions(['geolocation']);
+    await context.setGeolocation({ latitude: 50.25, longitude: -4.5 });
+    await page.exposeFunction('countLocationRequest', () => (requestCount += 1));
+    await page.addInitScript(`
     for (const name of ['getCurrentPosition', 'watchPosition']) {
       const original = navigator.geolocation[name].bind(navigator.geolocation);
       navigator.geolocation[name] = (...args) => (countLocationRequest(), original(...args));
     }`);
 
-  await openApp(page);
-  await expect(page.getByText('Add your first mark')).toBeVisible();
-  await expect(page.getByRole('searchbox')).toBeVisible();
-  await getButton(page, 'Add mark').click();
-  await expect(getButton(page, 'Use my location')).toBeVisible();
-  expect(requestCount).toBe(0);
+    await openApp(page);
+    await expect(page.getByText('Add your first mark')).toBeVisible();
+    await expect(page.getByRole('searchbox')).toBeVisible();
+    await getButton(page, 'Add mark').click();
+    await expect(getButton(page, 'Use my location')).toBeVisible();
+    expect(requestCount).toBe(0);
 
-  await getButton(page, 'Use my location').click();
-  await expect(getField(page, 'Coordinates')).toHaveValue('50.25000, −4.50000');
-  expect(requestCount).toBe(1);
-});
+    await getButton(page, 'Use my location').click();
+    await expect(getField(page, 'Coordinates')).toHaveValue('50.25000, −4.50000');
+    expect(requestCount).toBe(1);
+  },
+);
 
 test('acceptance check 2: a fourth free mark opens Upgrade, and a purchase carries on', async ({
   page,

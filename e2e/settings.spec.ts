@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { GOLDEN_GATE } from '~/test/marks';
 import { expectNoAxeViolations } from './support/accessibility';
 import { getButton, openApp, openSection, type AppOptions } from './support/app';
-import { expect, test } from './support/test';
+import { expect, isolatedTest, test } from './support/test';
 
 async function openSettings(page: Page, options?: AppOptions): Promise<void> {
   await openApp(page, options);
@@ -77,9 +77,9 @@ test('Settings, its sheets and Upgrade have no accessibility violations', async 
 });
 
 test.describe('on a phone set to the United States', () => {
-  test.use({ locale: 'en-US' });
+  isolatedTest.use({ locale: 'en-US' });
 
-  test('saved metric units are kept', async ({ page }) => {
+  isolatedTest('saved metric units are kept', async ({ page }) => {
     await openApp(page, { tables: { settings: [{ units: 'metric' }] } });
     await openSection(page, 'Settings');
     await expect(page.getByRole('radio', { name: 'Metric' })).toBeChecked();

@@ -19,10 +19,14 @@ function seedLocalStorage(values: Record<string, string>): void {
 }
 
 /** Opens the app. A second call on the same page is a restart, with storage as it was left. */
-export async function openApp(page: Page, { tables, ...settings }: AppOptions = {}): Promise<void> {
-  if (tables) await page.addInitScript(seedLocalStorage, await serializeTables(tables));
+export async function openApp(
+  page: Page,
+  { tables = {}, ...settings }: AppOptions = {},
+): Promise<void> {
+  const seedScript = await page.addInitScript(seedLocalStorage, await serializeTables(tables));
   const parameters = new URLSearchParams({ backend: BACKEND_URL, now: TEST_NOW, ...settings });
   await page.goto(`${APP_URL}/?${parameters.toString()}`);
+  await seedScript.dispose();
   await page.getByRole('heading', { name: 'Marks', exact: true }).waitFor();
 }
 
