@@ -29,11 +29,15 @@ const NODE_DIRECTORIES = ['<rootDir>/server/', '<rootDir>/dev/server/'];
 const PLATFORM_TEST_SUFFIX = '.platform.test.';
 
 const reactNativeProject = {
+  // Projects with the same id have the same directory in Jest's transform cache.
+  id: 'youngflood-react-native',
   moduleNameMapper,
   setupFilesAfterEnv: ['<rootDir>/test/setUpLibraries.js'],
   transform: {
     [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(m?js|tsx?)$`]:
       '<rootDir>/test/transformPackage.js',
+    // Expo's packages are left to the preset, because Babel inlines the platform into them.
+    '^(?!.*/node_modules/expo).*\\.[jt]sx?$': '<rootDir>/test/transformSource.js',
   },
   transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
     pattern.replace('(.pnpm|', `(${TRANSPILED_PACKAGES.join('|')}|`),
