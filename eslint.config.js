@@ -18,6 +18,14 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
+      '@typescript-eslint/no-redeclare': 'off',
+    },
+  },
+  {
+    // These slow rules apply only to class components, which the app does not have.
+    rules: {
+      'react/no-direct-mutation-state': 'off',
+      'react/require-render-return': 'off',
     },
   },
   {

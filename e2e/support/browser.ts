@@ -2,7 +2,13 @@ import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first, because it spends no time on a browser's own interface. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
