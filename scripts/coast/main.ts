@@ -1,8 +1,9 @@
 import { writeFileSync } from 'node:fs';
-import { getBandIndex, type CoastFile, type CoastSection } from '~/features/coverage/model/coast';
+import { getBandIndex, type CoastBand, type CoastFile } from '~/features/coverage/model/coast';
 import { roundTo } from '~/lib/math';
-import { labelCoast, type LabelledPoint } from './labelCoast';
+import { labelCoast } from './labelCoast';
 import { readCoasts, readLand } from './readAtlas';
+import { splitLand } from './splitLand';
 import { thinCoast } from './thinCoast';
 
 const OUTPUT_PATH = 'data/coverage/coast.json';
@@ -10,24 +11,33 @@ const OUTPUT_PATH = 'data/coverage/coast.json';
 /** About a kilometre, which is as exact as the 1:10m outline. */
 const COORDINATE_DECIMALS = 2;
 
-function groupByArea(points: LabelledPoint[]): CoastSection[] {
-  return [...new Set(points.map(point => point.areaCode))].map(areaCode => ({
-    areaCode,
-    points: points
-      .filter(point => point.areaCode === areaCode)
-      .map(({ lat, lon }) => [
-        roundTo(lon, COORDINATE_DECIMALS),
-        roundTo(lat, COORDINATE_DECIMALS),
-      ]),
-  }));
+const coastPoints = thinCoast(readCoasts().flatMap(labelCoast)).map(({ lat, lon, areaCode }) => ({
+  lat: roundTo(lat, COORDINATE_DECIMALS),
+  lon: roundTo(lon, COORDINATE_DECIMALS),
+  areaCode,
+}));
+const areaCodes = [...new Set(coastPoints.map(point => point.areaCode))];
+
+function createBand(bandIndex: number): CoastBand {
+  const points = coastPoints
+    .filter(point => getBandIndex(point.lat) === bandIndex)
+    // A border's point is on both coasts. The later one wins a tie, so covered coasts go last.
+    .sort(
+      (first, second) =>
+        first.lon - second.lon ||
+        Number(first.areaCode !== null) - Number(second.areaCode !== null),
+    );
+  return {
+    lons: points.map(point => point.lon),
+    lats: points.map(point => point.lat),
+    areaIndexes: points.map(point => areaCodes.indexOf(point.areaCode)),
+  };
 }
 
-const coastPoints = thinCoast(readCoasts().flatMap(labelCoast));
 const coastFile: CoastFile = {
-  bands: Array.from({ length: getBandIndex(90) }, (_, bandIndex) =>
-    groupByArea(coastPoints.filter(point => getBandIndex(point.lat) === bandIndex)),
-  ),
-  land: readLand(),
+  areaCodes,
+  bands: Array.from({ length: getBandIndex(90) }, (_, bandIndex) => createBand(bandIndex)),
+  land: splitLand(readLand()),
 };
 
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(coastFile)}\n`);

@@ -1,8 +1,8 @@
-import KDBush from 'kdbush';
 import whichPolygon from 'which-polygon';
 import { readCoastFile } from '~/data/coverage';
 import { createLazyGetter } from '~/lib/createLazyGetter';
 import { getDistanceKm, RADIANS_PER_DEGREE, type Position } from '~/lib/geo';
+import { findFirstIndex } from '~/lib/sortedArray';
 import type { Area } from '../model/area';
 import {
   getBandIndex,
@@ -10,57 +10,55 @@ import {
   MAX_INLAND_KM,
   MAX_OFFSHORE_KM,
   type CoastFile,
-  type CoastSection,
 } from '../model/coast';
 import { getArea } from './areas';
 
-/** The search widens in steps, since a box of the full radius can hold 500 points. */
+/** The search widens in steps, since the full radius can hold 500 points. */
 const SEARCH_STEP_KM = MAX_OFFSHORE_KM / 5;
 
-/** A box that crosses the antimeridian is also searched one turn to either side. */
+/** A search that crosses the antimeridian is repeated one turn to either side. */
 const LONGITUDE_SHIFTS_DEG = [-360, 0, 360];
 
-function buildBandTree(sections: CoastSection[]) {
-  const points = sections.flatMap(section => {
-    const area = getArea(section.areaCode);
-    return section.points.map(point => ({ lon: point[0], lat: point[1], area }));
-  });
-  const tree = new KDBush(points.length);
-  for (const point of points) tree.add(point.lon, point.lat);
-  return { points, tree: tree.finish() };
+interface CoastPoint extends Position {
+  areaCode: string | null;
 }
 
-const listBandLoaders = createLazyGetter(() =>
-  (readCoastFile() as CoastFile).bands.map(sections =>
-    createLazyGetter(() => buildBandTree(sections)),
-  ),
-);
-
-/** The coast points in a box that holds the circle of `radiusKm`. */
-function listCoastPoints({ lat, lon }: Position, radiusKm: number) {
+/** The coast points in an ellipse that holds the circle of `radiusKm`. */
+function listCoastPoints({ lat, lon }: Position, radiusKm: number): CoastPoint[] {
+  const { areaCodes, bands } = readCoastFile() as CoastFile;
   const latRadius = radiusKm / KM_PER_LATITUDE_DEG;
   const polewardLat = Math.min(90, Math.abs(lat) + latRadius);
   const lonRadius = latRadius / Math.cos(polewardLat * RADIANS_PER_DEGREE);
   const centerLons = LONGITUDE_SHIFTS_DEG.map(shift => lon + shift).filter(
     center => Math.abs(center) - lonRadius <= 180,
   );
-  return listBandLoaders()
-    .slice(Math.max(0, getBandIndex(lat - latRadius)), getBandIndex(lat + latRadius) + 1)
-    .flatMap(loadBand => {
-      const { points, tree } = loadBand();
-      return centerLons
-        .flatMap(center =>
-          tree.range(center - lonRadius, lat - latRadius, center + lonRadius, lat + latRadius),
-        )
-        .flatMap(index => points[index] ?? []);
-    });
+  const nearbyBands = bands.slice(
+    Math.max(0, getBandIndex(lat - latRadius)),
+    getBandIndex(lat + latRadius) + 1,
+  );
+
+  const points: CoastPoint[] = [];
+  for (const { lons, lats, areaIndexes } of nearbyBands) {
+    for (const centerLon of centerLons) {
+      const startIndex = findFirstIndex(lons, pointLon => pointLon >= centerLon - lonRadius);
+      const endIndex = findFirstIndex(lons, pointLon => pointLon > centerLon + lonRadius);
+      for (let index = startIndex; index < endIndex; index += 1) {
+        const pointLat = lats[index] ?? NaN;
+        const pointLon = lons[index] ?? NaN;
+        if (Math.hypot((pointLat - lat) / latRadius, (pointLon - centerLon) / lonRadius) > 1)
+          continue;
+        const areaCode = areaCodes[areaIndexes[index] ?? NaN] ?? null;
+        points.push({ lat: pointLat, lon: pointLon, areaCode });
+      }
+    }
+  }
+  return points;
 }
 
 function findNearestCoast(position: Position, radiusKm: number) {
   let nearestPoint = null;
   let nearestKm = radiusKm;
   for (const point of listCoastPoints(position, radiusKm)) {
-    if (Math.abs(point.lat - position.lat) * KM_PER_LATITUDE_DEG > nearestKm) continue;
     const distanceKm = getDistanceKm(position, point);
     if (distanceKm > nearestKm) continue;
     nearestPoint = point;
@@ -86,7 +84,7 @@ export function findArea(position: Position): Area | null {
     const coast = findNearestCoast(position, radiusKm);
     if (!coast) continue;
     const isFarInland = getDistanceKm(position, coast) > MAX_INLAND_KM && isOnLand(position);
-    return isFarInland ? null : coast.area;
+    return isFarInland ? null : getArea(coast.areaCode);
   }
   return null;
 }

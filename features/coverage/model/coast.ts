@@ -8,21 +8,25 @@ export const MAX_OFFSHORE_KM = 200;
 
 export const KM_PER_LATITUDE_DEG = 111;
 
-const BAND_HEIGHT_DEG = 5;
+const BAND_HEIGHT_DEG = 1;
 
 export function getBandIndex(lat: number): number {
   return Math.floor((lat + 90) / BAND_HEIGHT_DEG);
 }
 
-export interface CoastSection {
-  /** `null` for coasts that the guide does not cover, which stop a neighbour's area spreading. */
-  areaCode: string | null;
-  points: [lon: number, lat: number][];
+/** The coast points in one band of latitude, as parallel arrays in ascending order of longitude. */
+export interface CoastBand {
+  lons: number[];
+  lats: number[];
+  /** Indexes into `CoastFile.areaCodes`. */
+  areaIndexes: number[];
 }
 
 /** The contents of data/coverage/coast.json, which `npm run build:coast` writes. */
 export interface CoastFile {
-  /** Indexed by `getBandIndex`, so that a look-up indexes only the coast near its latitude. */
-  bands: CoastSection[][];
+  /** `null` is for coasts that the guide does not cover, which stop a neighbour's area spreading. */
+  areaCodes: (string | null)[];
+  /** Indexed by `getBandIndex`. */
+  bands: CoastBand[];
   land: MultiPolygon;
 }
