@@ -22,16 +22,18 @@ export const hourForecastSchema = z.object({
   pressureHpa: magnitudeSchema,
 });
 
-export const forecastReplySchema = z.object({
-  zone: zoneSchema,
-  credits: z.array(creditSchema),
-  /** When the backend received the data from its source. */
-  fetchedAt: instantSchema,
-  /** A caveat about the source, which the app shows wherever it shows this forecast. */
-  notice: z.string().optional(),
-  /** Starts with the UTC hour that contains the mark's midnight. */
-  hours: z.array(hourForecastSchema).min(1),
-});
+export const forecastReplySchema = z.compile(
+  z.object({
+    zone: zoneSchema,
+    credits: z.array(creditSchema),
+    /** When the backend received the data from its source. */
+    fetchedAt: instantSchema,
+    /** A caveat about the source, which the app shows wherever it shows this forecast. */
+    notice: z.string().optional(),
+    /** Starts with the UTC hour that contains the mark's midnight. */
+    hours: z.array(hourForecastSchema).min(1),
+  }),
+);
 
 export type HourForecast = z.infer<typeof hourForecastSchema>;
 export type ForecastReply = z.infer<typeof forecastReplySchema>;

@@ -26,10 +26,12 @@ const sunMoonDaySchema = z.object({
   moonPhase: z.number().min(0).max(1),
 });
 
-export const sunMoonReplySchema = z.object({
-  zone: zoneSchema,
-  days: z.array(sunMoonDaySchema).min(1),
-});
+export const sunMoonReplySchema = z.compile(
+  z.object({
+    zone: zoneSchema,
+    days: z.array(sunMoonDaySchema).min(1),
+  }),
+);
 
 export type SunMoonDay = z.infer<typeof sunMoonDaySchema>;
 export type SunMoonReply = z.infer<typeof sunMoonReplySchema>;

@@ -15,20 +15,22 @@ const tideStationSchema = stationSchema.extend({
   meanRangeM: z.number().nonnegative(),
 });
 
-export const tidesReplySchema = z.object({
-  zone: zoneSchema,
-  credits: z.array(creditSchema),
-  station: tideStationSchema,
-  /** The nearest few distinct stations, nearest first, whichever station was requested. */
-  nearby: z.array(stationSchema),
-  events: z.array(tideEventSchema),
-  /** From the local midnight one day before the span to the one a day after it, inclusive. */
-  curve: z.object({
-    start: instantSchema,
-    stepMinutes: z.int().positive(),
-    heightsM: z.array(z.number()).min(2),
+export const tidesReplySchema = z.compile(
+  z.object({
+    zone: zoneSchema,
+    credits: z.array(creditSchema),
+    station: tideStationSchema,
+    /** The nearest few distinct stations, nearest first, whichever station was requested. */
+    nearby: z.array(stationSchema),
+    events: z.array(tideEventSchema),
+    /** From the local midnight one day before the span to the one a day after it, inclusive. */
+    curve: z.object({
+      start: instantSchema,
+      stepMinutes: z.int().positive(),
+      heightsM: z.array(z.number()).min(2),
+    }),
   }),
-});
+);
 
 export type TideEvent = z.infer<typeof tideEventSchema>;
 export type TideStation = z.infer<typeof tideStationSchema>;

@@ -6,20 +6,22 @@ export const MARK_KINDS = ['shore', 'kayak', 'boat'] as const;
 export type MarkKind = (typeof MARK_KINDS)[number];
 
 /** Looser than the editor's rules, so that a later change to those never hides a saved mark. */
-export const storedMarkSchema = z.object({
-  id: z.string().min(1),
-  name: z.string().min(1),
-  lat: latitudeSchema,
-  lon: longitudeSchema,
-  kind: z.enum(MARK_KINDS),
-  notes: z.string().optional(),
-  /** For a shore mark, the direction from the shore out to sea. */
-  facing: z.enum(COMPASS_POINTS).optional(),
-  /** Present only if the angler picked a station; otherwise the nearest is used. */
-  tideStationId: z.string().optional(),
-  flowStationId: z.string().optional(),
-  createdAt: instantSchema,
-});
+export const storedMarkSchema = z.compile(
+  z.object({
+    id: z.string().min(1),
+    name: z.string().min(1),
+    lat: latitudeSchema,
+    lon: longitudeSchema,
+    kind: z.enum(MARK_KINDS),
+    notes: z.string().optional(),
+    /** For a shore mark, the direction from the shore out to sea. */
+    facing: z.enum(COMPASS_POINTS).optional(),
+    /** Present only if the angler picked a station; otherwise the nearest is used. */
+    tideStationId: z.string().optional(),
+    flowStationId: z.string().optional(),
+    createdAt: instantSchema,
+  }),
+);
 
 export type Mark = z.infer<typeof storedMarkSchema>;
 
