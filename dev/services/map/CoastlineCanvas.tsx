@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useLayoutEffect, useRef } from 'react';
 import type { Size } from '~/hooks/useLayoutSize';
 import type { Camera } from './camera';
@@ -6,6 +6,9 @@ import { loadCoastlines, type Coastline } from './loadCoastlines';
 
 /** Like satellite imagery, these are the same in both themes. */
 const COLORS = { sea: '#12384A', land: '#4E6444', shore: '#CFC79F' };
+
+/** The detailed coastline is six times the size, so it is loaded only for a close view. */
+const MIN_DETAILED_SCALE = 2 ** 15;
 
 function drawCoastlines(canvas: HTMLCanvasElement, coastlines: Coastline[], camera: Camera): void {
   const context = canvas.getContext('2d');
@@ -46,9 +49,11 @@ function drawCoastlines(canvas: HTMLCanvasElement, coastlines: Coastline[], came
 
 export function CoastlineCanvas({ camera, size }: { camera: Camera; size: Size }) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
+  const resolution = camera.scale < MIN_DETAILED_SCALE ? '50m' : '10m';
   const { data: coastlines } = useQuery({
-    queryKey: ['coastlines'],
-    queryFn: loadCoastlines,
+    queryKey: ['coastlines', resolution],
+    queryFn: () => loadCoastlines(resolution),
+    placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: Infinity,
     structuralSharing: false,

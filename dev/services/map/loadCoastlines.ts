@@ -34,9 +34,14 @@ function projectRing(ring: number[][]): Coastline {
   return { points, min, max };
 }
 
-/** Natural Earth's 1:10 million land polygons, from the world-atlas package. */
-export async function loadCoastlines(): Promise<Coastline[]> {
-  const { default: topology } = await import('world-atlas/land-10m.json');
+const ATLAS_LOADERS = {
+  '10m': () => import('world-atlas/land-10m.json'),
+  '50m': () => import('world-atlas/land-50m.json'),
+};
+
+/** Natural Earth's land polygons, from the world-atlas package. */
+export async function loadCoastlines(resolution: keyof typeof ATLAS_LOADERS): Promise<Coastline[]> {
+  const { default: topology } = await ATLAS_LOADERS[resolution]();
   return feature(topology, topology.objects.land)
     .features.flatMap(({ geometry }) =>
       geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : [],

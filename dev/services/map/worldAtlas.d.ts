@@ -4,3 +4,7 @@ declare module 'world-atlas/land-10m.json' {
   const topology: Topology<{ land: GeometryCollection }>;
   export default topology;
 }
+
+declare module 'world-atlas/land-50m.json' {
+  export { default } from 'world-atlas/land-10m.json';
+}
