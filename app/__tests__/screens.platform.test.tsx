@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import './mockNativeModules';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Platform, ScrollView } from 'react-native';
+import { marksTable, removeMarks } from '~/features/mark';
 import { HOUR_WIDTH } from '~/features/timeline/model/layout';
 import { createTestWindow } from '~/test/fishingWindows';
 import { createTestMark, PIER } from '~/test/marks';
@@ -11,6 +13,7 @@ import {
   pressButton,
   pressElement,
   resumeAppAt,
+  settleApp,
   TABLET_SIZE,
   typeText,
 } from './appDriver';
@@ -98,6 +101,12 @@ describe('timeline', () => {
     expect(screen.getByRole('button', { name: 'European conger' })).toBeOnTheScreen();
   });
 
+  it('says so when its mark is removed', async () => {
+    await act(() => removeMarks([PIER.id]));
+    await settleApp();
+    expect(getHeading('This mark has been removed')).toBeOnTheScreen();
+  });
+
   it('shares the day as a PNG file', async () => {
     await pressButton('Share');
     await pressButton('Share picture');
@@ -155,5 +164,19 @@ describe('settings', () => {
   it('opens the coverage list', async () => {
     await pressButton('Coverage list');
     expect(screen.getByText('Countries and territories')).toBeOnTheScreen();
+  });
+});
+
+describe('a render error', () => {
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('leads to a screen that restarts the app', async () => {
+    await launchApp();
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    act(() => marksTable.useStore.setState({ rows: null }));
+    await settleApp();
+    marksTable.useStore.setState({ rows: [PIER] });
+    await pressButton('Start again');
+    expect(screen.getByLabelText('Options for Pier')).toBeOnTheScreen();
   });
 });

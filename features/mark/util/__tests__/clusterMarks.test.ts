@@ -28,6 +28,13 @@ it('has no expansion region for marks at one position', () => {
   expect(index.getExpansionRegion(clusters[0], MAP_WIDTH)).toBeNull();
 });
 
+it('lists a cluster’s marks after another zoom has been queried', () => {
+  const marks = [PIER, createTestMark('Steps', 51.5, -3.202)];
+  const { index, clusters } = showMarks(marks);
+  index.queryRegion(index.getExpansionRegion(clusters[0], MAP_WIDTH), MAP_WIDTH);
+  expect(index.listClusterMarks(clusters[0])).toEqual(marks);
+});
+
 it('shows marks on both sides of the date line', () => {
   const marks = [createTestMark('West', -17, 179), createTestMark('East', -17, -179)];
   expect(showMarks(marks).singleMarks).toEqual(marks);
