@@ -1,5 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import { transform } from 'topojson-client';
 import type { Topology } from 'topojson-specification';
+import { createLazyGetter } from '~/lib/createLazyGetter';
 import type { Position } from '~/lib/geo';
 import { interpolateLinear } from '~/lib/math';
 import { createBitSet, type BitSet } from '~/server/util/bitSet';
@@ -31,11 +33,13 @@ function addSegmentCells(cells: BitSet, from: Position, to: Position): void {
 }
 
 /** The grid cells that Natural Earth's 1:10 million coastline passes through. */
-function loadCoastCells(): BitSet {
+export const loadCoastCells = createLazyGetter(async (): Promise<BitSet> => {
   const land = readPackageJson('world-atlas/land-10m.json') as Topology;
   const decodePoint = transform(land.transform ?? null);
   const cells = createBitSet(ROW_COUNT * CELLS_PER_ROW);
   for (const arc of land.arcs) {
+    // Only search needs the cells, so the other endpoints are served while they are built.
+    await setImmediate();
     let previous: Position | undefined;
     for (const point of arc) {
       const [lon = NaN, lat = NaN] = decodePoint(point, previous !== undefined);
@@ -44,12 +48,10 @@ function loadCoastCells(): BitSet {
     }
   }
   return cells;
-}
-
-const coastCells = loadCoastCells();
+});
 
 /** Whether the coastline crosses the position's grid cell or an adjacent one. */
-export function isCoastal({ lat, lon }: Position): boolean {
+export function isCoastal(coastCells: BitSet, { lat, lon }: Position): boolean {
   const cellId = getCellId(lat, lon);
   return NEIGHBOUR_OFFSETS.some(offset => coastCells.has(cellId + offset));
 }

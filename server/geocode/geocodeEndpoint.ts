@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { geocodeReplySchema, type Place } from '~/contract/geocode';
 import { MAX_SEARCH_LENGTH } from '~/contract/query';
 import { MINUTE_MS } from '~/lib/time';
-import { isCoastal } from '~/server/gazetteer/coast';
+import { isCoastal, loadCoastCells } from '~/server/gazetteer/coast';
 import { GAZETTEER_CREDIT } from '~/server/gazetteer/towns';
 import { defineEndpoint, type Endpoint } from '~/server/http/endpoint';
 import { STATION_NAMES_CREDIT } from '~/server/station/stationCredits';
@@ -22,8 +22,9 @@ const geocodeQuerySchema = z.object({
 });
 
 /** The two rankings are not comparable, so coastal extras alternate with ours and the rest follow. */
-function mergePlaces(ownPlaces: Place[], extraPlaces: Place[]): Place[] {
-  const coastalExtras = extraPlaces.filter(isCoastal);
+async function mergePlaces(ownPlaces: Place[], extraPlaces: Place[]): Promise<Place[]> {
+  const coastCells = await loadCoastCells();
+  const coastalExtras = extraPlaces.filter(place => isCoastal(coastCells, place));
   const alternating = ownPlaces.flatMap((place, index) => [
     place,
     ...coastalExtras.slice(index, index + 1),
@@ -46,7 +47,7 @@ export function createGeocodeEndpoint(extraSource?: PlaceSource): Endpoint {
       ]);
       const reply = {
         credits: [...CREDITS, ...(extra?.credits ?? [])],
-        places: mergePlaces(ownPlaces, extra?.places ?? []),
+        places: await mergePlaces(ownPlaces, extra?.places ?? []),
       };
       const hasExtraSourceFailed = extra === null;
       return { reply, validForMs: hasExtraSourceFailed ? MINUTE_MS : Infinity };

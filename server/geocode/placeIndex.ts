@@ -1,10 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 import { createLazyGetter } from '~/lib/createLazyGetter';
-import { isCoastal } from '~/server/gazetteer/coast';
+import { isCoastal, loadCoastCells } from '~/server/gazetteer/coast';
 import { getTown, getTownPosition } from '~/server/gazetteer/towns';
 import { readTownCell, TOWN_COUNT } from '~/server/gazetteer/townTable';
 import type { CatalogStation } from '~/server/station/stationCatalog';
 import { tideCatalog } from '~/server/station/tideStations';
+import type { BitSet } from '~/server/util/bitSet';
 import { createNameIndex, type NameIndex } from './nameIndex';
 import { toSearchKey } from './searchKey';
 import { toStationPlace, type GazetteerPlace } from './stationPlace';
@@ -46,10 +47,10 @@ function listEntries(name: PlaceEntry, aliases: readonly string[]): PlaceEntry[]
   return entries;
 }
 
-function listTownEntries(row: number): PlaceEntry[] {
+function listTownEntries(row: number, coastCells: BitSet): PlaceEntry[] {
   const key = toSearchKey(readTownCell(row, 'name'));
   const population = Math.max(MIN_TOWN_POPULATION, Number(readTownCell(row, 'population')));
-  const isOnCoast = isCoastal(getTownPosition(row));
+  const isOnCoast = isCoastal(coastCells, getTownPosition(row));
   const hasAliases = population >= MIN_ALIAS_POPULATION[isOnCoast ? 'coastal' : 'inland'];
   const aliases = hasAliases ? readTownCell(row, 'otherNames').split(',') : [];
   return listEntries(
@@ -73,10 +74,11 @@ export type PlaceIndex = NameIndex<PlaceEntry>;
 
 /** Takes about a second, in slices, so that the other endpoints are served meanwhile. */
 export const loadPlaceIndex = createLazyGetter(async (): Promise<PlaceIndex> => {
+  const coastCells = await loadCoastCells();
   const entries = tideCatalog.stations.flatMap(listStationEntries);
   for (let row = 0; row < TOWN_COUNT; row += 1) {
     if (row % ROWS_PER_SLICE === 0) await setImmediate();
-    entries.push(...listTownEntries(row));
+    entries.push(...listTownEntries(row, coastCells));
   }
   return createNameIndex(entries);
 });
