@@ -24,7 +24,10 @@ export function createFormatter({ units, windUnit, uses24HourClock }: FormatterO
 
   /** "18:49" or "6:49pm". */
   function formatClock(minuteOfDay: number): string {
-    return formatMinuteOfDay(minuteOfDay, uses24HourClock ? 'HH:mm' : 'h:mmaaa');
+    const hour = Math.floor(minuteOfDay / 60) % 24;
+    const minutes = String(minuteOfDay % 60).padStart(2, '0');
+    if (uses24HourClock) return `${String(hour).padStart(2, '0')}:${minutes}`;
+    return `${hour % 12 || 12}:${minutes}${hour < 12 ? 'am' : 'pm'}`;
   }
 
   /** An instant on the zone's wall clock. */

@@ -14,6 +14,8 @@ const DAYLIGHT_MARGIN_MS = 60 * MINUTE_MS;
 /** Solar days differ from 24 hours by up to 30 s; the extra minute makes polar days overlap. */
 const HALF_SOLAR_DAY_MS = DAY_MS / 2 + MINUTE_MS;
 
+const HOUR_ANGLE_RADIANS_PER_MS = (2 * Math.PI) / DAY_MS;
+
 function getDawn({ civilDawn, sunrise, solarNoon }: SkyDay): Interval | null {
   if (sunrise === null) return civilDawn === null ? null : { start: civilDawn, end: solarNoon };
   const start = civilDawn === null ? sunrise - DAYLIGHT_MARGIN_MS : civilDawn - DARK_MARGIN_MS;
@@ -63,13 +65,13 @@ export function listLightPeriods(sky: SkyDay): LightPeriod[] {
 export function getHourLight(hour: Interval, periods: readonly LightPeriod[]): HourLight {
   const middle = (hour.start + hour.end) / 2;
   const light = { dawn: false, dusk: false, daylight: false, dark: true };
-  for (const { kind, start, end } of periods) {
-    if (start >= hour.end || end <= hour.start) continue;
+  periods.forEach(({ kind, start, end }) => {
+    if (start >= hour.end || end <= hour.start) return;
     const holdsMiddle = start <= middle && middle < end;
     if (kind === 'dawn' || kind === 'dusk') light[kind] = true;
     else if (kind === 'daylight' && holdsMiddle) light.daylight = true;
     else if (kind === 'civilDay' && holdsMiddle) light.dark = false;
-  }
+  });
   return light;
 }
 
@@ -86,11 +88,17 @@ export function describePolarDay(sky: SkyDay): string {
     : 'Twilight only';
 }
 
-/** From sin(altitude) = sin φ sin δ + cos φ cos δ cos H, whose extremes are the day's two altitudes. */
-export function getSunAltitudeDeg(sky: SkyDay, time: number): number {
+/**
+ * Returns the sun's altitude in degrees as a function of time. From sin(altitude) = sin φ sin δ +
+ * cos φ cos δ cos H, whose extremes are the day's two altitudes.
+ */
+export function createSunAltitudeCurve(sky: SkyDay): (time: number) => number {
   const maxSine = Math.sin(sky.maxSunAltitudeDeg * RADIANS_PER_DEGREE);
   const minSine = Math.sin(sky.minSunAltitudeDeg * RADIANS_PER_DEGREE);
-  const hourAngle = (2 * Math.PI * (time - sky.solarNoon)) / DAY_MS;
-  const sine = (maxSine + minSine + (maxSine - minSine) * Math.cos(hourAngle)) / 2;
-  return Math.asin(sine) / RADIANS_PER_DEGREE;
+  const meanSine = (maxSine + minSine) / 2;
+  const amplitude = (maxSine - minSine) / 2;
+  return time => {
+    const hourAngle = (time - sky.solarNoon) * HOUR_ANGLE_RADIANS_PER_MS;
+    return Math.asin(meanSine + amplitude * Math.cos(hourAngle)) / RADIANS_PER_DEGREE;
+  };
 }

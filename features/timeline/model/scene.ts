@@ -27,18 +27,26 @@ export interface SceneOptions {
   tideScaleStart?: number;
 }
 
+/** An hour, with the values at its middle that several layers need. */
+export interface HourColumn {
+  hour: MarkHour;
+  x: number;
+  sunAltitudeDeg: number | null;
+}
+
 /** What each layer is given. */
 export interface LayerContext extends SceneOptions {
   interval: Interval;
   width: number;
   hours: MarkHour[];
-  /** The centre of each of `hours`, worked out once for all the rows. */
-  columnCenters: number[];
+  /** One for each of `hours`. */
+  columns: HourColumn[];
   /** The horizontal position of an instant. An hour's column runs from its start to its end. */
   getX: (time: number) => number;
   /** The vertical position of a water height; `null` if there is no tide curve. */
   getTideY: ((heightM: number) => number) | null;
   tidePoints: Point[];
+  getSunAltitudeDeg: (time: number) => number | null;
 }
 
 export interface Scene {

@@ -3,9 +3,9 @@ import { HOUR_MS, type Interval } from '~/lib/time';
 import { HOUR_WIDTH, type DataRowName, type Row } from '../model/layout';
 import type { LayerContext, Scene, SceneOptions } from '../model/scene';
 import type { Point, Shape } from '../model/shape';
+import { createSunAltitudeLookup } from './createSunAltitudeLookup';
 import { createTideScale } from './createTideScale';
 import { getDaysInterval } from './findHour';
-import { getColumnCenter } from './hourCells';
 import { buildCloudLayer } from './layers/cloudLayer';
 import { buildComfortLayer } from './layers/comfortLayer';
 import { buildFlowLayer } from './layers/flowLayer';
@@ -62,7 +62,7 @@ function listTidePoints(
 /** Turns rated hours into plain shapes. It does no drawing, so it needs no Skia. */
 export function buildScene(options: SceneOptions): Scene {
   const {
-    conditions: { curve, days },
+    conditions: { curve, days, skyDays },
     layout,
   } = options;
   const interval = getDaysInterval(days);
@@ -77,8 +77,22 @@ export function buildScene(options: SceneOptions): Scene {
       : [];
   const width = getX(interval.end);
   const hours = days.flatMap(day => day.hours);
-  const columnCenters = hours.map(hour => getColumnCenter({ getX }, hour));
-  const context = { ...options, interval, width, hours, columnCenters, getX, getTideY, tidePoints };
+  const getSunAltitudeDeg = createSunAltitudeLookup(skyDays);
+  const columns = hours.map(hour => {
+    const middle = (hour.start + hour.end) / 2;
+    return { hour, x: getX(middle), sunAltitudeDeg: getSunAltitudeDeg(middle) };
+  });
+  const context = {
+    ...options,
+    interval,
+    width,
+    hours,
+    columns,
+    getX,
+    getTideY,
+    tidePoints,
+    getSunAltitudeDeg,
+  };
 
   const layers = [
     ...SEASCAPE_LAYERS.map(buildLayer => buildLayer(context)),

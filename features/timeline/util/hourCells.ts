@@ -5,10 +5,6 @@ import type { Shape, TextStyle } from '../model/shape';
 /** Points up, so that a rotation by a compass direction makes it point that way. */
 export const ARROW_PATH = 'M 0 -7 L 5 6 L 0 3 L -5 6 Z';
 
-export function getColumnCenter({ getX }: Pick<LayerContext, 'getX'>, hour: MarkHour): number {
-  return getX((hour.start + hour.end) / 2);
-}
-
 /** A label in each hour's column, centred on `y`. */
 export function createHourLabels(
   context: LayerContext,
@@ -16,9 +12,9 @@ export function createHourLabels(
   style: TextStyle,
   getText: (hour: MarkHour) => string,
 ): Shape[] {
-  return context.hours.map((hour, index) => ({
+  return context.columns.map(({ hour, x }) => ({
     kind: 'label',
-    x: context.columnCenters[index] ?? 0,
+    x,
     y,
     text: getText(hour),
     style,

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '~/lib/time';
-import { describePolarDay, getHourLight, getSunAltitudeDeg, listLightPeriods } from '../light';
+import { createSunAltitudeCurve, describePolarDay, getHourLight, listLightPeriods } from '../light';
 
 /** Times are in hours since midnight. */
 function createSky({ maxSunAltitudeDeg = 16, minSunAltitudeDeg = -61, ...hours }) {
@@ -104,5 +104,5 @@ test.each([
   [24, -38.5],
 ])('at an equinox at 51.5° north, the sun at hour %i is at %d degrees', (hour, expectedDeg) => {
   const equinox = createSky({ maxSunAltitudeDeg: 38.5, minSunAltitudeDeg: -38.5 });
-  expect(getSunAltitudeDeg(equinox, hour * HOUR_MS)).toBeCloseTo(expectedDeg);
+  expect(createSunAltitudeCurve(equinox)(hour * HOUR_MS)).toBeCloseTo(expectedDeg);
 });

@@ -5,9 +5,7 @@ import { SEASCAPE_COLORS } from '~/lib/theme/seascapeColors';
 import { HOUR_MS } from '~/lib/time';
 import type { LayerContext } from '../../model/scene';
 import type { Shape } from '../../model/shape';
-import { findSunAltitudeDeg } from '../findSunAltitudeDeg';
 import { getNoise } from '../getNoise';
-import { getColumnCenter } from '../hourCells';
 
 /** 44 wide and 22 high, with its origin at the top centre. */
 const CLOUD_PATH =
@@ -48,22 +46,18 @@ function getCloudColor(heaviness: number, sunAltitudeDeg: number): string {
 export function buildCloudLayer(context: LayerContext): Shape[] {
   const backShapes: Shape[] = [];
   const frontShapes: Shape[] = [];
-  for (const hour of context.hours) {
+  for (const { hour, x, sunAltitudeDeg } of context.columns) {
     const cover = (hour.weather?.cloudPct ?? 0) / 100;
     const epochHour = Math.floor(hour.start / HOUR_MS);
     const isInFront = epochHour % 2 === 0;
     if (cover < (isInFront ? MIN_COVER : UNBROKEN_COVER)) continue;
 
-    const sunAltitudeDeg = findSunAltitudeDeg(
-      context.conditions.skyDays,
-      (hour.start + hour.end) / 2,
-    );
     // The back row is a shade darker, which gives an overcast sky its depth.
     const heaviness = cover ** 3 * (isInFront ? 0.72 : 1);
     (isInFront ? frontShapes : backShapes).push({
       kind: 'symbol',
       path: CLOUD_PATH,
-      x: getColumnCenter(context, hour),
+      x,
       y:
         context.layout.sky.top +
         TOP_MARGIN +

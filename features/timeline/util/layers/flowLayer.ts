@@ -1,10 +1,9 @@
-import type { MarkHour } from '~/features/conditions';
 import { interpolateLinear } from '~/lib/math';
-import { containsTime } from '~/lib/time';
+import { findFirstIndex } from '~/lib/sortedArray';
 import type { Row } from '../../model/layout';
-import type { LayerContext } from '../../model/scene';
+import type { HourColumn, LayerContext } from '../../model/scene';
 import type { Shape, TextStyle } from '../../model/shape';
-import { ARROW_PATH, createHourLabels, getColumnCenter } from '../hourCells';
+import { ARROW_PATH, createHourLabels } from '../hourCells';
 import { buildWindAgainstTideLayer } from './windAgainstTideLayer';
 
 /** The arrow grows with the stream up to this speed. */
@@ -12,11 +11,10 @@ const FULL_ARROW_KN = 2.5;
 
 function createSymbol(
   context: LayerContext,
-  hour: MarkHour,
+  { hour, x }: HourColumn,
   y: number,
   isSlack: boolean,
 ): Shape | null {
-  const x = getColumnCenter(context, hour);
   const color = context.palette.foreground;
   if (isSlack) {
     return {
@@ -55,12 +53,14 @@ export function buildFlowLayer(context: LayerContext, row: Row): Shape[] {
       context.formatter.flow.formatNumber(flow && Math.abs(flow.speedKn)),
     ),
   ];
-  for (const day of context.conditions.days) {
-    for (const hour of day.hours) {
-      const isSlack = day.flowSlacks.some(time => containsTime(hour, time));
-      const symbol = createSymbol(context, hour, row.top + 14, isSlack);
-      if (symbol) shapes.push(symbol);
-    }
+  const slackHours = new Set(
+    context.conditions.days.flatMap(({ flowSlacks, hours }) =>
+      flowSlacks.map(time => hours[findFirstIndex(hours, hour => hour.end > time)]),
+    ),
+  );
+  for (const column of context.columns) {
+    const symbol = createSymbol(context, column, row.top + 14, slackHours.has(column.hour));
+    if (symbol) shapes.push(symbol);
   }
   return shapes;
 }

@@ -1,7 +1,7 @@
 import { formatDay } from '~/lib/format';
+import { getLocalDay } from '~/lib/timeZone';
 import type { LayerContext } from '../../model/scene';
 import type { Shape, TextStyle } from '../../model/shape';
-import { getColumnCenter } from '../hourCells';
 
 /** A rule under each data row. The gutter draws the same ones. */
 export function createRowRules({ layout, palette }: LayerContext, width: number): Shape[] {
@@ -21,29 +21,23 @@ export function buildGridLayer(context: LayerContext): Shape[] {
   const hourStyle: TextStyle = { size: 11, weight: 'normal', color: palette['muted-foreground'] };
   const dayStyle: TextStyle = { size: 11, weight: 'semibold', color: palette.primary };
   const y = layout.hours.top + layout.hours.height / 2;
-  const shapes = createRowRules(context, context.width);
+  const dayStarts = new Set(conditions.days.map(day => day.start));
 
-  for (const day of conditions.days) {
-    shapes.push({
-      kind: 'rect',
-      x: getX(day.start),
-      y: 0,
-      width: 1,
-      height: layout.height,
-      fill: palette.outline,
-    });
-    for (const hour of day.hours) {
-      const isFirstHour = hour.start === day.start;
-      shapes.push({
-        kind: 'label',
-        x: getColumnCenter(context, hour),
-        y,
-        text: isFirstHour
-          ? formatDay(day.day, 'weekday')
-          : (formatter.hourLabels[Math.floor(hour.minuteOfDay / 60)] ?? ''),
-        style: isFirstHour ? dayStyle : hourStyle,
-      });
+  const dayRules = conditions.days.map((day): Shape => ({
+    kind: 'rect',
+    x: getX(day.start),
+    y: 0,
+    width: 1,
+    height: layout.height,
+    fill: palette.outline,
+  }));
+  const labels = context.columns.map(({ hour, x }): Shape => {
+    if (dayStarts.has(hour.start)) {
+      const text = formatDay(getLocalDay(conditions.zone, hour.start), 'weekday');
+      return { kind: 'label', x, y, text, style: dayStyle };
     }
-  }
-  return shapes;
+    const text = formatter.hourLabels[Math.floor(hour.minuteOfDay / 60)] ?? '';
+    return { kind: 'label', x, y, text, style: hourStyle };
+  });
+  return [...createRowRules(context, context.width), ...dayRules, ...labels];
 }

@@ -1,7 +1,6 @@
 import { HOUR_WIDTH, type Row } from '../../model/layout';
 import type { LayerContext } from '../../model/scene';
 import type { Shape, TextStyle } from '../../model/shape';
-import { getColumnCenter } from '../hourCells';
 
 /** Heavy rain, in millimetres an hour, fills the bar. */
 const FULL_BAR_MM = 4;
@@ -15,9 +14,8 @@ export function buildRainLayer(context: LayerContext, row: Row): Shape[] {
   const dryStyle: TextStyle = { size: 12, weight: 'normal', color: palette['muted-foreground'] };
   const shapes: Shape[] = [];
 
-  for (const hour of context.hours) {
+  for (const { hour, x } of context.columns) {
     const rainMm = hour.weather?.rainMm ?? null;
-    const x = getColumnCenter(context, hour);
     const text = rainMm === 0 ? DRY_HOUR : formatter.rain.formatNumber(rainMm);
     if (rainMm === null || rainMm === 0) {
       shapes.push({ kind: 'label', x, y: row.top + row.height / 2, text, style: dryStyle });

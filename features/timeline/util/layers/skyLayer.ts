@@ -5,7 +5,6 @@ import { SKY_COLORS } from '~/lib/theme/seascapeColors';
 import { MINUTE_MS } from '~/lib/time';
 import type { LayerContext } from '../../model/scene';
 import type { GradientShape, Shape } from '../../model/shape';
-import { findSunAltitudeDeg } from '../findSunAltitudeDeg';
 
 const SAMPLE_STEP_MS = 30 * MINUTE_MS;
 
@@ -27,7 +26,10 @@ function getSkyColors(altitudeDeg: number) {
   return COLORS_BY_DEGREE[clamp(index, 0, COLORS_BY_DEGREE.length - 1)] ?? SKY_COLORS[0];
 }
 
-function createDaySky({ conditions, layout, palette, getX }: LayerContext, day: MarkDay): Shape {
+function createDaySky(
+  { layout, palette, getX, getSunAltitudeDeg }: LayerContext,
+  day: MarkDay,
+): Shape {
   const x = getX(day.start);
   const box = {
     x,
@@ -39,7 +41,7 @@ function createDaySky({ conditions, layout, palette, getX }: LayerContext, day: 
 
   const stops: GradientShape['stops'] = [];
   for (let time = day.start; time <= day.end; time += SAMPLE_STEP_MS) {
-    const altitudeDeg = findSunAltitudeDeg(conditions.skyDays, time);
+    const altitudeDeg = getSunAltitudeDeg(time);
     stops.push(getSkyColors(altitudeDeg ?? day.sky.minSunAltitudeDeg));
   }
   return { kind: 'gradient', ...box, stops };

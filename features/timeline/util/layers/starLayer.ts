@@ -5,7 +5,6 @@ import { HOUR_MS } from '~/lib/time';
 import { HOUR_WIDTH } from '../../model/layout';
 import type { LayerContext } from '../../model/scene';
 import type { Shape } from '../../model/shape';
-import { findSunAltitudeDeg } from '../findSunAltitudeDeg';
 import { getNoise } from '../getNoise';
 
 const STARS_PER_HOUR = 4;
@@ -27,13 +26,11 @@ const PATTERNS = Array.from({ length: 31 }, (_, patternIndex) =>
 );
 
 /** Stars fade in after civil dusk and hide behind cloud. */
-export function buildStarLayer({ conditions, hours, layout, getX }: LayerContext): Shape[] {
+export function buildStarLayer({ columns, layout, getX }: LayerContext): Shape[] {
   const shapes: Shape[] = [];
-  for (const hour of hours) {
-    if (!hour.light?.dark) continue;
-    const altitudeDeg = findSunAltitudeDeg(conditions.skyDays, (hour.start + hour.end) / 2);
-    if (altitudeDeg === null) continue;
-    const darkness = clamp((CIVIL_TWILIGHT_ALTITUDE_DEG - altitudeDeg) / FADE_IN_DEG, 0, 1);
+  for (const { hour, sunAltitudeDeg } of columns) {
+    if (!hour.light?.dark || sunAltitudeDeg === null) continue;
+    const darkness = clamp((CIVIL_TWILIGHT_ALTITUDE_DEG - sunAltitudeDeg) / FADE_IN_DEG, 0, 1);
     const opacity = darkness * (1 - (hour.weather?.cloudPct ?? 0) / 100);
     if (opacity < MIN_VISIBLE_OPACITY) continue;
 

@@ -1,7 +1,7 @@
 import type { Row } from '../../model/layout';
 import type { LayerContext } from '../../model/scene';
 import type { Shape, TextStyle } from '../../model/shape';
-import { ARROW_PATH, createHourLabels, getColumnCenter } from '../hourCells';
+import { ARROW_PATH, createHourLabels } from '../hourCells';
 
 /** The wind's speed, under an arrow that points where it blows to. */
 export function buildWindLayer(context: LayerContext, row: Row): Shape[] {
@@ -11,13 +11,13 @@ export function buildWindLayer(context: LayerContext, row: Row): Shape[] {
     formatter.wind.formatNumber(hour.weather?.windMs),
   );
 
-  for (const hour of context.hours) {
+  for (const { hour, x } of context.columns) {
     const fromDeg = hour.weather?.windDirDeg ?? null;
     if (fromDeg === null) continue;
     shapes.push({
       kind: 'symbol',
       path: ARROW_PATH,
-      x: getColumnCenter(context, hour),
+      x,
       y: row.top + 13,
       rotationDeg: (fromDeg + 180) % 360,
       fill: palette.primary,
