@@ -29,8 +29,8 @@ export function ActionPressable({
     startTransition(async () => {
       // Navigation and store updates render synchronously, which would delay the pending style.
       await waitForNextFrame();
-      // An `await` ends the scope of the outer transition.
-      startTransition(onPress);
+      // An `await` ends a transition's scope. A returned promise would hold up every transition.
+      startTransition(() => void onPress());
     });
   }
 

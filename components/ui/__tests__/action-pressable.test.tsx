@@ -35,6 +35,13 @@ it('drops its pending style after onPress', async () => {
   expect(listClasses()).not.toContain('opacity-70');
 });
 
+it('does not wait for a promise that onPress returns', async () => {
+  onPress.mockReturnValueOnce(new Promise(() => {}));
+  await pressButton();
+  await renderFrames();
+  expect(listClasses()).not.toContain('opacity-70');
+});
+
 it('ignores a press while another is pending', async () => {
   await pressButton();
   await pressButton();
