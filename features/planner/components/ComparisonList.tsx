@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { FieldFrame } from '~/components/form';
 import { ChoiceGroup, ScreenScroll, Text, type Choice } from '~/components/ui';
@@ -31,6 +31,7 @@ export function ComparisonList({ origin, day, onChangeDay, onOpenSession }: Comp
   const comparedMarks = useComparedMarks(origin);
   const [fishingWindow, windowChoiceProps] = useComparedWindow(day);
   const [order, setOrder] = useState<ComparisonOrder>('distance');
+  const deferredOrder = useDeferredValue(order);
   const { comparisons, forecasts } = useMarkComparisons(comparedMarks.marks, {
     origin,
     day,
@@ -58,7 +59,7 @@ export function ComparisonList({ origin, day, onChangeDay, onOpenSession }: Comp
           : 'Wind, swell and comfort are the worst in the window.'}
       </Text>
       <View role='group' aria-label='Compared marks' className='gap-2'>
-        {sortComparisons(comparisons, order).map(comparison => (
+        {sortComparisons(comparisons, deferredOrder).map(comparison => (
           <ComparisonCard
             key={comparison.mark.id}
             comparison={comparison}

@@ -1,6 +1,6 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Card, IconButton, showToast, Text, type ButtonProps } from '~/components/ui';
 import { useFormatter } from '~/features/settings';
@@ -51,7 +51,7 @@ export interface WishCardProps {
 /** The windows and preferences as a sentence of chips, each of which opens its editor. */
 export function WishCard({ today, onEditCriterion }: WishCardProps) {
   const windows = useFishingWindows();
-  const prefs = usePlannerPrefs();
+  const prefs = useDeferredValue(usePlannerPrefs());
   const formatter = useFormatter();
   const firstWeekday = useFirstWeekday();
   const [windowSheet, setWindowSheet] = useState<{ savedWindow?: FishingWindow } | null>(null);

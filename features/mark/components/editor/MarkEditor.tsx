@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ChoiceField, TextField } from '~/components/form';
@@ -9,7 +10,7 @@ import { PositionFields } from './PositionFields';
 
 export function MarkEditor({ form }: { form: MarkDraftForm }) {
   const { control } = form;
-  const kind = useWatch({ control, name: 'kind' });
+  const kind = useDeferredValue(useWatch({ control, name: 'kind' }));
   return (
     <ScreenScroll contentContainerClassName='lg:max-w-5xl lg:flex-row lg:gap-6'>
       <View className='gap-3 lg:flex-1'>

@@ -1,7 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { View } from 'react-native';
 import { FieldFrame } from '~/components/form';
-import { ChoiceGroup, ListRow, Sheet, showSaveError } from '~/components/ui';
+import { ListRow, SavedChoiceGroup, Sheet } from '~/components/ui';
 import { formatCount } from '~/lib/text';
 import { useSavedMarks } from '../../hooks/useSavedMarks';
 import { MARK_ORDER_LABELS, MARK_ORDERS } from '../../model/markOrder';
@@ -28,11 +28,11 @@ export function LibraryMenuSheet({ onSelect, onImport, onClose }: LibraryMenuShe
   return (
     <Sheet title={formatCount(markCount, 'mark')} onClose={onClose}>
       <FieldFrame label='Sort by'>
-        <ChoiceGroup
+        <SavedChoiceGroup
           label='Sort by'
           choices={ORDER_CHOICES}
           value={order}
-          onChange={nextOrder => void setMarkOrder(nextOrder).catch(showSaveError)}
+          onSave={setMarkOrder}
         />
       </FieldFrame>
       <View className='-mx-3'>
