@@ -1,4 +1,4 @@
-import { useTransition } from 'react';
+import { useEffect, useRef, useTransition } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { mergeClasses } from '~/lib/mergeClasses';
 import { waitForNextFrame } from '~/lib/waitForNextFrame';
@@ -24,12 +24,19 @@ export function ActionPressable({
   const [isPending, startTransition] = useTransition();
   const feedbackClasses = FEEDBACK_CLASSES[feedback][isPending ? 'pending' : 'idle'];
 
+  // Not `isPending`: on a phone, NativeWind calls the handler of renders that have not committed.
+  const isRunningRef = useRef(false);
+  useEffect(() => {
+    isRunningRef.current = isPending;
+  }, [isPending]);
+
   function handlePress() {
-    if (isPending) return;
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
     startTransition(async () => {
       // Navigation and store updates render synchronously, which would delay the pending style.
       await waitForNextFrame();
-      // An `await` ends a transition's scope. A returned promise would hold up every transition.
+      // An `await` ends a transition's scope. A returned promise would block every transition.
       startTransition(() => void onPress());
     });
   }

@@ -10,7 +10,7 @@ export interface SavedChoiceGroupProps<Value extends string> extends Omit<
   onSave: (value: Value) => Promise<void>;
 }
 
-/** Shows each choice at once, then saves it. After a failed save it returns to `value` and says so. */
+/** Shows each choice at once, then saves it. A failed save reverts to `value` and shows a toast. */
 export function SavedChoiceGroup<Value extends string>({
   value,
   onSave,

@@ -49,6 +49,15 @@ it('ignores a press while another is pending', async () => {
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
+it('ignores a second press that arrives before a render', async () => {
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button'));
+    fireEvent.press(screen.getByRole('button'));
+  });
+  await renderFrames();
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
 it('accepts a press after the last has finished', async () => {
   await pressButton();
   await renderFrames();
