@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { MINUTE_MS } from '~/lib/time';
 import { useServices } from './useServices';
 
-/** Derives a primitive from the current time, and re-renders only when that value changes. */
+/** Derives a primitive from the time or the phone's time zone, and re-renders only when it changes. */
 export function useClockValue<Value extends number | string | boolean | null>(
   select: (now: number) => Value,
 ): Value {

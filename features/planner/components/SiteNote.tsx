@@ -2,6 +2,7 @@ import { Text } from '~/components/ui';
 import type { TidesReply } from '~/contract';
 import { describeStation, describeTideStation, usesTides, type Site } from '~/features/forecast';
 import { useFormatter } from '~/features/settings';
+import { useClockValue } from '~/hooks/useNow';
 import { describeForeignTimeZone, type Formatter } from '~/lib/format';
 import { joinDetails } from '~/lib/text';
 import { getLocalNoon, type TimeZone } from '~/lib/timeZone';
@@ -31,9 +32,10 @@ export interface SiteNoteProps {
 /** Names the tide station, and the time zone if it differs from the phone's on any of `days`. */
 export function SiteNote({ site, tides, zone, days }: SiteNoteProps) {
   const formatter = useFormatter();
+  const zoneNote = useClockValue(() => findZoneNote(zone, days));
   return (
     <Text variant='caption'>
-      {joinDetails([tides && describeTideSource(site, tides, formatter), findZoneNote(zone, days)])}
+      {joinDetails([tides && describeTideSource(site, tides, formatter), zoneNote])}
     </Text>
   );
 }

@@ -3,6 +3,7 @@ import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { View } from 'react-native';
 import { Banner, Button, Card, Heading, Icon, Text } from '~/components/ui';
 import { useFormatter, useSetting } from '~/features/settings';
+import { useClockValue } from '~/hooks/useNow';
 import { useServices } from '~/hooks/useServices';
 import { refreshSubscription } from '../api/subscription';
 import { useFutureTime } from '../hooks/useFutureTime';
@@ -18,15 +19,15 @@ export function SubscriptionCard({ onUpgrade }: { onUpgrade: () => void }) {
   const manageSubscription = useManageSubscription();
   const { status, hasRefreshFailed } = useBillingStatusStore();
   const isPlus = useSetting('plus');
-  const { title, detail } = describeSubscription(
-    {
-      isPlus,
-      willRenew: useSetting('willRenew'),
-      trialEnd: useTrialEnd(),
-      periodEnd: useFutureTime(status?.periodEndsAt ?? null),
-    },
-    useFormatter(),
-  );
+  const formatter = useFormatter();
+  const subscription = {
+    isPlus,
+    willRenew: useSetting('willRenew'),
+    trialEnd: useTrialEnd(),
+    periodEnd: useFutureTime(status?.periodEndsAt ?? null),
+  };
+  const { title } = describeSubscription(subscription, formatter);
+  const detail = useClockValue(() => describeSubscription(subscription, formatter).detail);
   const paymentMessage = status && describePaymentIssue(status, storeName);
 
   return (

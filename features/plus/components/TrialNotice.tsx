@@ -13,14 +13,18 @@ export function TrialNotice() {
   const manageSubscription = useManageSubscription();
   const willRenew = useSetting('willRenew');
   const trialEnd = useTrialEnd();
-  const isEnding = useClockValue(now => trialEnd !== null && trialEnd - now <= TRIAL_WARNING_MS);
-  if (trialEnd === null || !isEnding || !willRenew) return null;
+  const deadline = useClockValue(now =>
+    trialEnd !== null && trialEnd - now <= TRIAL_WARNING_MS
+      ? formatPhoneTime(trialEnd, formatter)
+      : null,
+  );
+  if (deadline === null || !willRenew) return null;
   return (
     <Banner
       icon={Hourglass}
       tone='warning'
       className='mx-4 mb-2'
-      message={`Your Plus trial turns paid on ${formatPhoneTime(trialEnd, formatter)}. To stay free, cancel a day before.`}
+      message={`Your Plus trial turns paid on ${deadline}. To stay free, cancel a day before.`}
       action={{ label: 'Manage', onPress: manageSubscription }}
     />
   );

@@ -9,7 +9,7 @@ import {
 } from '~/features/forecast';
 import { editMark, type Mark } from '~/features/mark';
 import { useFormatter } from '~/features/settings';
-import { useNow } from '~/hooks/useNow';
+import { useClockValue, useNow } from '~/hooks/useNow';
 import { describeForeignTimeZone, formatDay } from '~/lib/format';
 import { getLocalDay } from '~/lib/timeZone';
 import { getDaysInterval } from '../util/findHour';
@@ -30,12 +30,13 @@ export function TimelineNotices({
 }: TimelineNoticesProps) {
   const formatter = useFormatter();
   const firstShownTime = Math.max(useNow(), getDaysInterval(conditions.days).start);
+  const zoneNote = useClockValue(() => describeForeignTimeZone(conditions.zone, firstShownTime));
   const { tides } = forecast.replies;
   const notes = [
     isWithinForecast
       ? forecast.replies.forecast?.notice
       : `${formatDay(getLocalDay(conditions.zone, firstShownTime), 'long')} is beyond the forecast: tide and light only`,
-    describeForeignTimeZone(conditions.zone, firstShownTime),
+    zoneNote,
   ].filter(Boolean);
 
   return (
