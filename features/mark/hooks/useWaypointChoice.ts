@@ -9,13 +9,20 @@ export function useWaypointChoice(waypoints: readonly Waypoint[]) {
   const [checked, setChecked] = useState(() => new Set(waypoints.slice(0, remainingCount)));
   const mustChoose = waypoints.length > remainingCount;
 
+  function toggleWaypoint(waypoint: Waypoint) {
+    setChecked(previous => {
+      const isFull = !previous.has(waypoint) && previous.size >= remainingCount;
+      return isFull ? previous : toggleMember(previous, waypoint);
+    });
+  }
+
   function getChoice(waypoint: Waypoint) {
     if (!mustChoose) return undefined;
     const isChecked = checked.has(waypoint);
     return {
       isChecked,
       isDisabled: !isChecked && checked.size >= remainingCount,
-      onToggle: () => setChecked(toggleMember(checked, waypoint)),
+      onToggle: () => toggleWaypoint(waypoint),
     };
   }
 

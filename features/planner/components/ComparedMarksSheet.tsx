@@ -7,7 +7,7 @@ import { getDistanceKm } from '~/lib/geo';
 import { formatCount } from '~/lib/text';
 import type { ComparedMarks } from '../hooks/useComparedMarks';
 import { MAX_COMPARED_MARKS } from '../model/comparison';
-import { setChosenMarkIds } from '../store/chosenMarksStore';
+import { clearChosenMarks, toggleChosenMark } from '../store/chosenMarksStore';
 
 function MarkChecklist({ origin, sortedMarks, chosenIds }: ComparedMarks) {
   const { describeDistance } = useFormatter();
@@ -24,7 +24,6 @@ function MarkChecklist({ origin, sortedMarks, chosenIds }: ComparedMarks) {
     const isChosen = chosenIds.includes(mark.id);
     const isDisabled = isFull && !isChosen;
     const distance = describeDistance(getDistanceKm(origin, mark));
-    const toggledIds = isChosen ? chosenIds.filter(id => id !== mark.id) : [...chosenIds, mark.id];
     return (
       <ListRow
         role='checkbox'
@@ -34,7 +33,7 @@ function MarkChecklist({ origin, sortedMarks, chosenIds }: ComparedMarks) {
         trailing={<CheckIndicator isChecked={isChosen} />}
         disabled={isDisabled}
         className={isDisabled ? 'opacity-50' : undefined}
-        onPress={() => setChosenMarkIds(toggledIds)}
+        onPress={() => toggleChosenMark(mark.id)}
       />
     );
   }
@@ -64,7 +63,7 @@ export function ComparedMarksSheet({ comparedMarks, onClose }: ComparedMarksShee
   const chosenCount = comparedMarks.chosenIds.length;
 
   function compareNearest() {
-    setChosenMarkIds([]);
+    clearChosenMarks();
     onClose();
   }
 

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { toggleMember } from '~/lib/toggleMember';
 
 const useChosenMarksStore = create<{ markIds: readonly string[] }>(() => ({ markIds: [] }));
 
@@ -7,6 +8,12 @@ export function useChosenMarkIds(): readonly string[] {
   return useChosenMarksStore(state => state.markIds);
 }
 
-export function setChosenMarkIds(markIds: readonly string[]): void {
-  useChosenMarksStore.setState({ markIds });
+export function toggleChosenMark(markId: string): void {
+  useChosenMarksStore.setState(({ markIds }) => ({
+    markIds: [...toggleMember(new Set(markIds), markId)],
+  }));
+}
+
+export function clearChosenMarks(): void {
+  useChosenMarksStore.setState({ markIds: [] });
 }

@@ -45,6 +45,10 @@ export function PictureEditor({
   // Never the preview's picture, which can still show a name that has just been hidden.
   const { sendPicture, isBusy } = useSendPicture(() => buildPicture(input, options));
 
+  function editOptions(changes: Partial<PictureOptions>) {
+    setDraft(previous => ({ ...fitOptions(previous, days.length), ...changes }));
+  }
+
   return (
     <Screen
       header={header}
@@ -54,7 +58,7 @@ export function PictureEditor({
         <PictureOptionsCard
           days={days}
           options={options}
-          onChange={changes => setDraft({ ...options, ...changes })}
+          onChange={editOptions}
           onLockedDayCount={onLockedDayCount}
         />
         <PicturePreview picture={preview} />
