@@ -29,7 +29,8 @@ const NODE_DIRECTORIES = ['<rootDir>/server/', '<rootDir>/dev/server/'];
 const PLATFORM_TEST_SUFFIX = '.platform.test.';
 
 const reactNativeProject = {
-  // Projects with the same id have the same directory in Jest's transform cache.
+  // Projects with one id share a transform cache. In one run they also share a module resolver, so
+  // the android project has a run of its own.
   id: 'youngflood-react-native',
   moduleNameMapper,
   setupFilesAfterEnv: ['<rootDir>/test/setUpLibraries.js'],
@@ -57,6 +58,7 @@ module.exports = {
     ...['ios', 'android'].map(platform => ({
       ...reactNativeProject,
       displayName: platform,
+      globals: { EXPECTED_PLATFORM: platform },
       preset: `jest-expo/${platform}`,
       testMatch: [`**/__tests__/**/*${PLATFORM_TEST_SUFFIX}{ts,tsx}`],
       setupFiles: ['<rootDir>/test/loadCanvasKit.js'],

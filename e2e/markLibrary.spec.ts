@@ -77,8 +77,9 @@ test('of 10,000 marks, only the visible cards fetch, and search finds the last',
   page,
 }) => {
   const tideRequests = new Set<string>();
-  page.on('request', request => {
-    if (request.url().includes('/tides?')) tideRequests.add(request.url());
+  await page.route('**/tides?*', route => {
+    tideRequests.add(route.request().url());
+    return route.continue();
   });
   await openApp(page, { tables: { marks: createMarkLibrary(10_000) } });
   await expect(getButton(page, /^Mark 2 /)).toContainText('HW');

@@ -21,6 +21,10 @@ import {
 const PLUS = { settings: [{ plus: true }] };
 const PLUS_WITH_WINDOW = { ...PLUS, 'fishing-windows': [createTestWindow('06:00', '10:00')] };
 
+it('loads the modules of the project’s platform', () => {
+  expect(Platform.OS).toBe(global.EXPECTED_PLATFORM);
+});
+
 describe('marks', () => {
   it('asks for a first mark on a fresh install', async () => {
     await launchApp({ marks: [] });
@@ -101,10 +105,17 @@ describe('timeline', () => {
     expect(screen.getByRole('button', { name: 'European conger' })).toBeOnTheScreen();
   });
 
-  it('says so when its mark is removed', async () => {
+  it('shows the removed-mark screen once its mark is removed', async () => {
     await act(() => removeMarks([PIER.id]));
     await settleApp();
     expect(getHeading('This mark has been removed')).toBeOnTheScreen();
+  });
+
+  it('keeps the name hidden when the shared day changes in the same frame', async () => {
+    await pressButton('Share');
+    fireEvent.press(screen.getByRole('button', { name: 'Later day' }));
+    await pressElement(screen.getByRole('switch', { name: 'Hide mark name' }));
+    expect(screen.getByRole('switch', { name: 'Hide mark name' })).toBeChecked();
   });
 
   it('shares the day as a PNG file', async () => {
@@ -132,12 +143,33 @@ describe('planner', () => {
     await pressButton('Save window');
     expect(await screen.findAllByLabelText(/^Add to calendar/)).toHaveLength(10);
   });
+});
 
-  it('compares the saved marks', async () => {
+describe('Compare marks', () => {
+  beforeEach(async () => {
     await launchApp({ ...PLUS_WITH_WINDOW, marks: [PIER, createTestMark('Point', 51.4, -3.2)] });
     await openSection('Planner');
     await pressButton('Compare marks');
+  });
+
+  it('lists the saved marks by distance', () => {
     expect(screen.getByLabelText('Compared marks')).toHaveTextContent(/Pier.*Point.*11 km/s);
+  });
+
+  it('keeps both of two marks chosen in the same frame', async () => {
+    await pressButton(/^Choose marks/);
+    const [firstRow, secondRow] = screen.getAllByRole('checkbox');
+    fireEvent.press(firstRow);
+    await pressElement(secondRow);
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+  });
+
+  it('names the marks’ time zone once the phone is in another', async () => {
+    const getOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-630);
+    await resumeAppAt('2027-01-08T22:10:30Z');
+    const zoneNotes = screen.queryAllByText(/Times in London/);
+    getOffset.mockRestore();
+    expect(zoneNotes).toHaveLength(2);
   });
 });
 
