@@ -33,6 +33,8 @@ const reactNativeProject = {
   // the android project has a run of its own.
   id: 'youngflood-react-native',
   moduleNameMapper,
+  // A global is slow to look up in Jest's sandbox, and React reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
   setupFilesAfterEnv: ['<rootDir>/test/setUpLibraries.js'],
   transform: {
     [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(m?js|tsx?)$`]:

@@ -1,3 +1,6 @@
+// React captures a stack for each element, and Jest raises this limit from V8's 10 frames to 100.
+Error.stackTraceLimit = 15;
+
 // Each replacement here is the test code that the library itself ships.
 require('react-native-gesture-handler/jestSetup');
 
