@@ -17,6 +17,9 @@ const NEIGHBOUR_OFFSETS = [-CELLS_PER_ROW, 0, CELLS_PER_ROW].flatMap(row => [
   row + 1,
 ]);
 
+/** Requests are served between slices, so many small slices would delay search on a busy server. */
+const ARCS_PER_SLICE = 500;
+
 function getCellId(lat: number, lon: number): number {
   return Math.floor((lat + 90) / CELL_DEG) * CELLS_PER_ROW + Math.floor((lon + 180) / CELL_DEG);
 }
@@ -37,9 +40,8 @@ export const loadCoastCells = createLazyGetter(async (): Promise<BitSet> => {
   const land = readPackageJson('world-atlas/land-10m.json') as Topology;
   const decodePoint = transform(land.transform ?? null);
   const cells = createBitSet(ROW_COUNT * CELLS_PER_ROW);
-  for (const arc of land.arcs) {
-    // Only search needs the cells, so the other endpoints are served while they are built.
-    await setImmediate();
+  for (const [arcIndex, arc] of land.arcs.entries()) {
+    if (arcIndex % ARCS_PER_SLICE === 0) await setImmediate();
     let previous: Position | undefined;
     for (const point of arc) {
       const [lon = NaN, lat = NaN] = decodePoint(point, previous !== undefined);
