@@ -30,6 +30,8 @@ export const forecastReplySchema = z.compile(
     fetchedAt: instantSchema,
     /** A caveat about the source, which the app shows wherever it shows this forecast. */
     notice: z.string().optional(),
+    /** `true` if waves are `null` because their source failed, and not because there is no sea. */
+    hasWaveOutage: z.boolean().optional(),
     /** Starts with the UTC hour that contains the mark's midnight. */
     hours: z.array(hourForecastSchema).min(1),
   }),

@@ -1,6 +1,10 @@
 import { respondWithJson, startFakeProvider } from '~/dev/server/fakeProviders/fakeProvider';
 import { FAULTS } from '~/dev/server/fakeProviders/faults';
-import { buildForecastReply, buildMetNorwayReply } from '~/dev/server/fakeProviders/replies';
+import {
+  buildForecastReply,
+  buildMarineReply,
+  buildMetNorwayReply,
+} from '~/dev/server/fakeProviders/replies';
 import { FAKE_WEATHER } from '~/dev/server/fakeProviders/weatherProviders';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '~/lib/time';
 import { NOW, PIER, startTestBackend } from './testBackend';
@@ -84,6 +88,46 @@ describe('a faulty provider', () => {
     const { body, logLines } = await searchWithPhoton(fault, 'Penarth');
     expect(body.places[0].name).toBe('Penarth');
     expect(logLines.join()).not.toContain('Penarth');
+  });
+});
+
+describe('hasWaveOutage', () => {
+  test('is true when the marine source fails with nothing cached', async () => {
+    const { sendGet, providers } = await startTestBackend();
+    providers.marine.respond = FAULTS['is overloaded'];
+    expect((await sendGet(FORECAST)).body.hasWaveOutage).toBe(true);
+  });
+
+  test('is absent when the marine source fails with waves cached', async () => {
+    const { sendGet, providers, clock } = await startTestBackend();
+    await sendGet(FORECAST);
+    clock.now += 4 * HOUR_MS;
+    providers.marine.respond = FAULTS['is overloaded'];
+    const { body } = await sendGet(FORECAST);
+    expect(body.hours[NOON].swellM).toBe(waveHeightM);
+    expect(body).not.toHaveProperty('hasWaveOutage');
+  });
+
+  test('is absent once the marine source recovers', async () => {
+    const { sendGet, providers } = await startTestBackend();
+    const respondNormally = providers.marine.respond;
+    providers.marine.respond = FAULTS['is overloaded'];
+    await sendGet(FORECAST);
+    providers.marine.respond = respondNormally;
+    const { body } = await sendGet(FORECAST);
+    expect(body.hours[NOON].swellM).toBe(waveHeightM);
+    expect(body).not.toHaveProperty('hasWaveOutage');
+  });
+
+  test('is absent inland, where every marine value is null', async () => {
+    const { sendGet, providers } = await startTestBackend();
+    const { time } = buildMarineReply(NOW, waveHeightM).hourly;
+    providers.marine.respond = respondWithJson({
+      hourly: { time, wave_height: time.map(() => null) },
+    });
+    const { body } = await sendGet(FORECAST);
+    expect(body.hours[NOON].swellM).toBeNull();
+    expect(body).not.toHaveProperty('hasWaveOutage');
   });
 });
 

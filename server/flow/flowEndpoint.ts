@@ -1,5 +1,5 @@
 import { flowReplySchema } from '~/contract/flow';
-import { MAX_FORECAST_DAYS } from '~/contract/query';
+import { MAX_FORECAST_DAYS, SPAN_PADDING_DAYS } from '~/contract/query';
 import { listDays } from '~/lib/time';
 import { listClockHours } from '~/lib/timeZone';
 import { defineEndpoint, type Clock, type Endpoint } from '~/server/http/endpoint';
@@ -14,8 +14,7 @@ import { predictFlow, type FlowPrediction } from './predictFlow';
 /** Beyond this, a station says little about the stream at the mark. */
 const MAX_STATION_DISTANCE_KM = 30;
 
-/** The forecast's days and one either side. */
-const MAX_SAMPLED_DAYS = MAX_FORECAST_DAYS + 2;
+const MAX_SAMPLED_DAYS = MAX_FORECAST_DAYS + 2 * SPAN_PADDING_DAYS;
 
 /** About 9 MB, since a day with hourly samples takes five times the memory of a day of tides. */
 const MAX_CACHED_DAYS = 2000;

@@ -20,7 +20,8 @@ export function combineWeatherSources({
         getAtmosphere(position),
         marine.getWeather(position),
       ]);
-      if (!atmosphere || !sea) return atmosphere;
+      if (!atmosphere) return null;
+      if (!sea) return { ...atmosphere, hasWaveOutage: true };
       const credits = [...atmosphere.credits, ...sea.credits];
       return {
         fields: { ...atmosphere.fields, ...sea.fields },

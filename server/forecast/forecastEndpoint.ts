@@ -37,6 +37,7 @@ export function createForecastEndpoint(source: WeatherSource, getNow: Clock): En
         credits: weather.credits,
         fetchedAt: toIsoInstant(weather.fetchedAt),
         notice: weather.notice,
+        hasWaveOutage: weather.hasWaveOutage,
         hours: listForecastHours(weather.fields, span.interval),
       };
       return { reply, validForMs: Math.min(span.validForMs, MAX_CACHE_AGE_MS) };

@@ -14,6 +14,7 @@ export interface Weather {
   fetchedAt: number;
   credits: Credit[];
   notice?: string;
+  hasWaveOutage?: true;
 }
 
 export interface WeatherSource {

@@ -1,5 +1,5 @@
 import type { Zone } from '~/contract/common';
-import type { SpanQuery } from '~/contract/query';
+import { SPAN_PADDING_DAYS, type SpanQuery } from '~/contract/query';
 import {
   DAY_MS,
   MINUTE_MS,
@@ -25,11 +25,11 @@ export interface LocalSpan {
   validForMs: number;
 }
 
-/** Pads by a day either side by default, for the app's rules that look across midnight. */
+/** Pads the span by default, for the app's rules that look across midnight. */
 export function resolveLocalSpan(
   query: SpanQuery,
   now: number,
-  { paddingDays = 1 } = {},
+  { paddingDays = SPAN_PADDING_DAYS } = {},
 ): LocalSpan {
   const { zoneName, countryCode } = findZone(query);
   const requestedDay =
