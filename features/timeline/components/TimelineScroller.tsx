@@ -1,7 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { getSnapInterval } from '~/services/snapInterval';
 import { useCanvasFonts } from '../hooks/useCanvasFonts';
 import { useTimelineScroll } from '../hooks/useTimelineScroll';
 import { GUTTER_WIDTH, HOUR_WIDTH } from '../model/layout';
@@ -24,6 +25,7 @@ const MAX_TAP_DISTANCE = 8;
 export function TimelineScroller({ scene, viewport, store, endContent }: TimelineScrollerProps) {
   const { zoom, sceneWidth, readingX } = viewport;
   const hourWidth = HOUR_WIDTH * zoom;
+  const { scale: pixelRatio } = useWindowDimensions();
   const fonts = useCanvasFonts();
   const { scrollRef, scrolledHours, handleScroll, scrollToHour, restoreOffset } = useTimelineScroll(
     store,
@@ -59,7 +61,7 @@ export function TimelineScroller({ scene, viewport, store, endContent }: Timelin
         tabIndex={0}
         horizontal
         showsHorizontalScrollIndicator={false}
-        snapToInterval={hourWidth}
+        snapToInterval={getSnapInterval(hourWidth, pixelRatio)}
         scrollEventThrottle={1}
         style={[StyleSheet.absoluteFill, { left: GUTTER_WIDTH * zoom }]}
         onScroll={handleScroll}
