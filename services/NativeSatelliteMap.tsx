@@ -3,7 +3,10 @@ import { StyleSheet } from 'react-native';
 import MapView, { Marker, type LatLng, type MapPressEvent, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Position } from '~/lib/geo';
-import type { MapRegion, SatelliteMapProps } from './map';
+import type { MapPin, MapRegion, SatelliteMapProps } from './map';
+import { useAppendOnlyOrder } from './nativeMap/useAppendOnlyOrder';
+import { useMapPressFilter } from './nativeMap/useMapPressFilter';
+import { useRemountOnReattach } from './nativeMap/useRemountOnReattach';
 
 const MOVE_DURATION_MS = 350;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -35,7 +38,11 @@ export function NativeSatelliteMap({
   onRegionChange,
 }: SatelliteMapProps) {
   const mapRef = useRef<MapView>(null);
-  const [initialRegion] = useState(() => toNativeRegion(region));
+  const { mapKey, initialRegion, recordMapReady, recordVisibleRegion } = useRemountOnReattach(
+    toNativeRegion(region),
+  );
+  const { recordPinPress, consumePinPress } = useMapPressFilter();
+  const orderedPins = useAppendOnlyOrder(pins);
   const [isReady, setIsReady] = useState(false);
   const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
 
@@ -44,11 +51,29 @@ export function NativeSatelliteMap({
   }, [isReady, region, durationMs]);
 
   function handlePress({ nativeEvent }: MapPressEvent) {
-    if (nativeEvent.action !== 'marker-press') onPressMap?.(fromLatLng(nativeEvent.coordinate));
+    if (nativeEvent.action === 'marker-press' || consumePinPress()) return;
+    onPressMap?.(fromLatLng(nativeEvent.coordinate));
+  }
+
+  function handlePinPress(pin: MapPin) {
+    recordPinPress();
+    pin.onPress?.();
+  }
+
+  function handleMapReady() {
+    recordMapReady();
+    setIsReady(true);
+  }
+
+  function handleRegionChange(nativeRegion: Region) {
+    const visibleRegion = fromNativeRegion(nativeRegion);
+    recordVisibleRegion(toNativeRegion(visibleRegion));
+    onRegionChange?.(visibleRegion);
   }
 
   return (
     <MapView
+      key={mapKey}
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       mapType='hybrid'
@@ -57,20 +82,22 @@ export function NativeSatelliteMap({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={handleMapReady}
       onPress={handlePress}
       onPoiClick={event => onPressMap?.(fromLatLng(event.nativeEvent.coordinate))}
-      onRegionChangeComplete={visibleRegion => onRegionChange?.(fromNativeRegion(visibleRegion))}
+      onRegionChangeComplete={handleRegionChange}
     >
-      {pins.map(pin => (
+      {orderedPins.map(pin => (
         <Marker
           key={pin.id}
-          accessibilityLabel={pin.label}
+          // Screen readers announce `title`; `accessibilityLabel` does not reach the native marker.
+          title={pin.label}
           coordinate={toLatLng(pin.position)}
           anchor={pin.content && CENTER_ANCHOR}
           draggable={onDragPin !== undefined}
           stopPropagation
-          onPress={pin.onPress}
+          onPress={() => handlePinPress(pin)}
+          onCalloutPress={() => handlePinPress(pin)}
           onDragEnd={event => onDragPin?.(fromLatLng(event.nativeEvent.coordinate))}
         >
           {pin.content}

@@ -28,7 +28,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 jest.mock('react-native-maps', () => {
   const { View } = jest.requireActual('react-native');
-  return { __esModule: true, default: View, Marker: View };
+  const Marker = ({ title, ...props }) => <View {...props} accessibilityLabel={title} />;
+  return { __esModule: true, default: View, Marker };
 });
 
 // Both stores are unreachable for the status, so the tier stays as it was saved.
