@@ -28,6 +28,11 @@ module.exports = {
     buildNumber: settings.BUILD_NUMBER,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's Save Image runs in the app's process, which iOS terminates without this text.
+      NSPhotoLibraryAddUsageDescription:
+        'Youngflood adds a picture to your photos, only when you tap “Save Image”.',
+    },
     privacyManifests: { NSPrivacyTracking: false },
   },
   android: {
@@ -61,6 +66,8 @@ module.exports = {
         motionUsagePermission: 'Youngflood doesn’t use motion data and won’t ask for it.',
       },
     ],
+    // <NavigationBar style> requires `enforceContrast: false`.
+    ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: PALETTES.light.primary },

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -11,12 +12,14 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const preference = useSetting('theme');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = useDeferredValue(preference === 'system' ? systemScheme : preference);
+  const barContentStyle = scheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => device.setColorScheme(preference), [device, preference]);
 
   return (
     <ColorSchemeContext value={scheme}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       <ThemeScope className='flex-1 bg-background'>{children}</ThemeScope>
     </ColorSchemeContext>
   );

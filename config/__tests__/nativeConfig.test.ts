@@ -39,7 +39,23 @@ it.each([
 
 it('has no iOS permission text for background location or tracking', () => {
   const keys = Object.keys(ios.infoPlist).filter(key => key.endsWith('UsageDescription'));
-  expect(keys.sort()).toEqual(['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription']);
+  expect(keys.sort()).toEqual([
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+  ]);
+});
+
+it('has the iOS permission text that the share sheet’s Save Image requires', () => {
+  expect(ios.infoPlist.NSPhotoLibraryAddUsageDescription).toContain('Save Image');
+});
+
+it('lets the app set the style of Android’s navigation bar', () => {
+  const appTheme = android.styles.resources.style.find(style => style.$.name === 'AppTheme');
+  const contrast = appTheme.item.find(
+    item => item.$.name === 'android:enforceNavigationBarContrast',
+  );
+  expect(contrast._).toBe('false');
 });
 
 it('has no iOS background modes', () => {
@@ -70,7 +86,10 @@ it('puts the map key in the Android manifest', () => {
 });
 
 it('passes exactly the settings that the app reads', () => {
-  expect(buildConfigSchema.required().strict().parse(config.extra)).toEqual({
+  // The plugin copies its options into `extra` for Expo Go.
+  const settings = { ...config.extra };
+  delete settings['expo-navigation-bar'];
+  expect(buildConfigSchema.required().strict().parse(settings)).toEqual({
     backendUrl: 'https://api.example.com',
     hasAndroidMapKey: true,
     shareUrl: 'https://example.com/app',
