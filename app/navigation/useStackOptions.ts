@@ -5,5 +5,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 export function useStackOptions(
   animation: NativeStackNavigationOptions['animation'] = 'default',
 ): NativeStackNavigationOptions {
-  return { headerShown: false, animation: useReducedMotion() ? 'fade' : animation };
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? 'fade' : animation,
+    // From iOS 26 a back swipe can start anywhere by default, which competes with panning a map.
+    fullScreenGestureEnabled: false,
+  };
 }
