@@ -2,10 +2,16 @@ import { parseCoordinates } from './parseCoordinates';
 
 const TWO_LETTERS = /\p{L}\p{M}*\p{L}/u;
 const DECIMAL_OR_DEGREES = /\d[.,]\d|\d°/;
+const DIGITS = /\p{Nd}/gu;
+
+/** Enough for a postcode, and too few to locate a mark in any notation. */
+const MAX_DIGIT_COUNT = 5;
 
 /** Whether `text` may go to the place search. A position, even half typed, stays on the phone. */
 export function isPlaceName(text: string): boolean {
   if (!TWO_LETTERS.test(text) || DECIMAL_OR_DEGREES.test(text)) return false;
+  if ((text.match(DIGITS) ?? []).length > MAX_DIGIT_COUNT) return false;
+
   const { position, problem } = parseCoordinates(text);
   return !position && problem !== 'linkWithoutPosition' && problem !== 'tooLong';
 }
