@@ -34,6 +34,8 @@ export const markDraftSchema = z
   .object({
     coordinates: coordinatesSchema,
     name: z.string().transform(toSingleLine).pipe(markNameSchema),
+    /** The last picked place's name. While `name` equals it, the next place replaces both. */
+    offeredName: z.string(),
     kind: z.enum(MARK_KINDS),
     facing: z.enum([NO_FACING, ...COMPASS_POINTS]),
     notes: markNotesSchema,
@@ -49,9 +51,11 @@ export const markDraftSchema = z
 export type MarkDraft = z.input<typeof markDraftSchema>;
 
 export function createDraftFromPlace(place?: Place): MarkDraft {
+  const name = truncateText(place?.name ?? '', MAX_NAME_LENGTH);
   return {
     coordinates: place ? formatDecimalPosition(place) : '',
-    name: truncateText(place?.name ?? '', MAX_NAME_LENGTH),
+    name,
+    offeredName: name,
     kind: 'shore',
     facing: NO_FACING,
     notes: '',
@@ -60,5 +64,5 @@ export function createDraftFromPlace(place?: Place): MarkDraft {
 
 export function createDraftFromMark(mark: Mark): MarkDraft {
   const { name, kind, facing = NO_FACING, notes = '' } = mark;
-  return { coordinates: formatDecimalPosition(mark), name, kind, facing, notes };
+  return { coordinates: formatDecimalPosition(mark), name, offeredName: '', kind, facing, notes };
 }

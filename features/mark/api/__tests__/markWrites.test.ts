@@ -53,10 +53,16 @@ describe('adding marks', () => {
 describe('editMark', () => {
   const MARK = { ...PIER, lat: 51.500001234, tideStationId: 'tide', flowStationId: 'flow' };
 
-  it('clears the picked stations of a mark that moves', async () => {
+  it('clears the picked stations of a mark that moves 600 m', async () => {
     await loadLibrary([MARK]);
-    await editMark(MARK.id, { lat: 52 });
-    expect(readSavedMarks()).toEqual([{ ...PIER, lat: 52 }]);
+    await editMark(MARK.id, { lat: 51.5054 });
+    expect(readSavedMarks()).toEqual([{ ...PIER, lat: 51.5054 }]);
+  });
+
+  it('keeps the picked stations of a mark that moves 100 m', async () => {
+    await loadLibrary([MARK]);
+    await editMark(MARK.id, { lat: 51.5009 });
+    expect(readSavedMarks()).toEqual([{ ...MARK, lat: 51.5009 }]);
   });
 
   it('keeps the exact position and stations when the rounded position is saved back', async () => {

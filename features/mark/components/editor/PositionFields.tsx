@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { TextField } from '~/components/form';
@@ -23,7 +22,6 @@ const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
 export function PositionFields({ form }: { form: MarkDraftForm }) {
   const { control, getValues, setValue } = form;
   const { position, problem } = parseCoordinates(useWatch({ control, name: 'coordinates' }));
-  const offeredName = useRef('');
   const locationRequest = useLocationRequest(setPosition);
 
   function setPosition(nextPosition: Position) {
@@ -38,10 +36,11 @@ export function PositionFields({ form }: { form: MarkDraftForm }) {
 
   function choosePlace(place: Place) {
     choosePosition(place);
-    const hasOwnName = !['', offeredName.current].includes(getValues('name'));
+    const hasOwnName = !['', getValues('offeredName')].includes(getValues('name'));
     if (hasOwnName || place.name === '') return;
-    offeredName.current = createDraftFromPlace(place).name;
-    setValue('name', offeredName.current, AS_USER_INPUT);
+    const { name } = createDraftFromPlace(place);
+    setValue('offeredName', name);
+    setValue('name', name, AS_USER_INPUT);
   }
 
   return (

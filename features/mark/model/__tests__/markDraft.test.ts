@@ -1,6 +1,11 @@
-import { markDraftSchema } from '../markDraft';
+import { createDraftFromPlace, markDraftSchema } from '../markDraft';
 
-const DRAFT = { coordinates: '51.5, −3.2', name: ' Pier ', kind: 'shore', facing: 'SE', notes: '' };
+const DRAFT = {
+  ...createDraftFromPlace(),
+  coordinates: '51.5, −3.2',
+  name: ' Pier ',
+  facing: 'SE',
+};
 
 it('turns a draft into a mark', () => {
   const expected = { lat: 51.5, lon: -3.2, name: 'Pier', kind: 'shore', facing: 'SE' };
