@@ -155,8 +155,19 @@ describe('notification permission', () => {
     expect(services.reminders.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  it('is not requested by a refresh or a paid purchase', async () => {
+  it('is requested when a pending purchase becomes a trial', async () => {
+    await purchaseWithStatus(PENDING_STATUS);
     await refreshWithStatus(TRIAL_STATUS);
+    expect(services.reminders.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not requested again by a refresh during the trial', async () => {
+    await purchaseWithStatus(TRIAL_STATUS);
+    await refreshWithStatus(TRIAL_STATUS);
+    expect(services.reminders.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not requested by a paid purchase', async () => {
     await purchaseWithStatus(PAID_STATUS);
     expect(services.reminders.requestPermission).not.toHaveBeenCalled();
   });
