@@ -25,14 +25,10 @@ export function createReplyQuery<Name extends Endpoint>(
 
       const { endpoint, lat, lon, station, firstDay, dayCount } = request;
       const from = firstDay === undefined ? undefined : toIsoDate(firstDay);
-      const reply = await ENDPOINTS[endpoint].fetchReply(backend, {
-        lat,
-        lon,
-        days: dayCount,
-        from,
-        station,
-      });
-      return cache.writeReply(request, reply, now);
+      const { fetchReply, mergeReplies } = ENDPOINTS[endpoint];
+      const reply = await fetchReply(backend, { lat, lon, days: dayCount, from, station });
+      const mergedReply = cached && mergeReplies ? mergeReplies(reply, cached.reply) : reply;
+      return cache.writeReply(request, mergedReply, now);
     },
     // Catches expiry and midnight on an open screen. A check of fresh data does no I/O.
     refetchInterval: MINUTE_MS,

@@ -13,6 +13,7 @@ import {
 } from '~/contract';
 import { DAY_MS, HOUR_MS } from '~/lib/time';
 import type { Backend } from '~/services/backend';
+import { fillWaveOutage } from '../util/fillWaveOutage';
 
 /** Today and the longest six calendar months. */
 export const OFFLINE_DAY_COUNT = 185;
@@ -32,6 +33,8 @@ export type Endpoint = (typeof ENDPOINT_NAMES)[number];
 interface EndpointDefinition<Reply> {
   schema: z.ZodType<Reply>;
   fetchReply: (backend: Backend, query: StationQuery) => Promise<Reply>;
+  /** Completes a partial reply from the cached one that it replaces. */
+  mergeReplies?: (reply: Reply, cachedReply: Reply) => Reply;
   /** When a cached reply is refreshed. It is still shown after that. */
   maxAgeMs: number;
   /** How many days are kept for a mark that has been opened. */
@@ -42,6 +45,7 @@ export const ENDPOINTS: { [Name in Endpoint]: EndpointDefinition<Replies[Name]> 
   forecast: {
     schema: forecastReplySchema,
     fetchReply: (backend, query) => backend.getForecast(query),
+    mergeReplies: fillWaveOutage,
     maxAgeMs: FORECAST_MAX_AGE_MS,
     offlineDayCount: MAX_FORECAST_DAYS,
   },

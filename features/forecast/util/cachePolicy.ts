@@ -41,7 +41,7 @@ export function findBestEntry(
 }
 
 function isExpired({ entry, reply }: CachedReply<Endpoint>, now: number): boolean {
-  if ('fetchedAt' in reply && isForecastStale(reply, now)) return true;
+  if ('fetchedAt' in reply && (reply.hasWaveOutage || isForecastStale(reply, now))) return true;
   // The absolute age also expires an entry written while the phone's clock was set ahead.
   return Math.abs(now - entry.fetchedAt) >= ENDPOINTS[entry.endpoint].maxAgeMs;
 }

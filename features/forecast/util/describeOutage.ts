@@ -21,6 +21,7 @@ export function describeOutage({ replies, failedEndpoints, isOnline, now }: Outa
     .filter(endpoint => !replies[endpoint])
     .map(endpoint => MISSING_REPLY_MESSAGES[endpoint]);
   if (!replies.forecast) return messages;
+  if (replies.forecast.hasWaveOutage) messages.push('The swell couldn’t be updated');
 
   const age = describeForecastAge(replies.forecast, now);
   if (!isOnline) return [`Offline · ${age}`, ...messages];

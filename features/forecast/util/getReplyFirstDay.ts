@@ -1,9 +1,7 @@
+import { SPAN_PADDING_DAYS } from '~/contract';
 import { HOUR_MS, parseIsoDate, type EpochDay } from '~/lib/time';
 import { getLocalDay, type TimeZone } from '~/lib/timeZone';
 import type { Endpoint, Replies } from '../model/endpoint';
-
-/** Tides, flow and light start this many days before the requested ones. */
-const PADDING_DAY_COUNT = 1;
 
 /** The first of the days that the backend answered for; `null` for a flow reply with no station. */
 export function getReplyFirstDay(reply: Replies[Endpoint], zone: TimeZone): EpochDay | null {
@@ -14,8 +12,8 @@ export function getReplyFirstDay(reply: Replies[Endpoint], zone: TimeZone): Epoc
   }
   if ('days' in reply) {
     const [day] = reply.days;
-    return day ? parseIsoDate(day.date) + PADDING_DAY_COUNT : null;
+    return day ? parseIsoDate(day.date) + SPAN_PADDING_DAYS : null;
   }
   const start = 'curve' in reply ? reply.curve.start : reply.samples[0]?.time;
-  return start ? getLocalDay(zone, Date.parse(start)) + PADDING_DAY_COUNT : null;
+  return start ? getLocalDay(zone, Date.parse(start)) + SPAN_PADDING_DAYS : null;
 }

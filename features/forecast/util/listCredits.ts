@@ -1,8 +1,8 @@
 import type { Credit } from '~/contract';
 import type { Replies } from '../model/endpoint';
+import { removeDuplicateCredits } from './removeDuplicateCredits';
 
 /** The credits of all the replies, each once. */
 export function listCredits({ forecast, tides, flow }: Partial<Replies>): Credit[] {
-  const credits = [forecast, tides, flow].flatMap(reply => reply?.credits ?? []);
-  return [...new Map(credits.map(credit => [credit.text, credit])).values()];
+  return removeDuplicateCredits([forecast, tides, flow].flatMap(reply => reply?.credits ?? []));
 }

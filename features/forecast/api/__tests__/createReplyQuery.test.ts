@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { DAY_MS, HOUR_MS, parseIsoDate } from '~/lib/time';
+import { DAY_MS, HOUR_MS, parseIsoDate, toIsoInstant } from '~/lib/time';
 import { PIER } from '~/test/marks';
 import { createMemoryStorage } from '~/test/memoryStorage';
 import { createTestReplies } from '~/test/replies';
@@ -69,6 +69,34 @@ test('a failed refresh leaves the cached forecast published', async () => {
   );
   await expect(scenario.runQuery()).rejects.toThrow('status 502');
   expect(scenario.getPublishedReply()).toEqual(REPLIES.forecast);
+});
+
+describe('a refresh during a wave outage', () => {
+  const outageReply = {
+    ...REPLIES.forecast,
+    fetchedAt: toIsoInstant(NOW + 4 * HOUR_MS),
+    hasWaveOutage: true,
+    hours: REPLIES.forecast.hours.map(hour => ({ ...hour, windMs: 4, swellM: null })),
+  };
+  let reply;
+
+  beforeAll(async () => {
+    const scenario = await createScenario('forecast', 4 * HOUR_MS, async () => outageReply);
+    ({ reply } = await scenario.runQuery());
+  });
+
+  test('joins the new wind to the cached swell', () => {
+    expect(reply.hours[9]).toMatchObject({ windMs: 4, swellM: REPLIES.forecast.hours[9].swellM });
+  });
+
+  test('has the age of the cached swell', () => {
+    expect(reply.fetchedAt).toBe(REPLIES.forecast.fetchedAt);
+  });
+
+  test('is repeated a minute later', async () => {
+    const instants = ['2027-01-08T04:00Z', '2027-01-08T04:01Z'];
+    expect(await countRequests('forecast', outageReply, instants)).toBe(2);
+  });
 });
 
 test('a request carries the position to three decimals, and no name or id', async () => {

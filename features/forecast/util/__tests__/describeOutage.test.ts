@@ -18,6 +18,11 @@ test.each([
     { replies: {}, failedEndpoints: ['forecast'] },
     ['No forecast available offline'],
   ],
+  [
+    'a wave outage',
+    { replies: { forecast: { ...replies.forecast, hasWaveOutage: true } } },
+    ['The swell couldn’t be updated'],
+  ],
   ['no cached flow', { failedEndpoints: ['flow'] }, ['Tide flow couldn’t be loaded']],
 ])('describes %s', (_name, input, expectedMessages) => {
   expect(
