@@ -114,6 +114,13 @@ test('a picked tide station is saved with the mark', async ({ page }) => {
   await expect(getButton(page, /^Tides: Newport/)).toBeVisible();
 });
 
+test('Automatic clears a picked tide station', async ({ page }) => {
+  await openTimeline(page, { ...GOLDEN_GATE, tideStationId: 'noaa/9414750' });
+  await getButton(page, /^Tides: Alameda/).click();
+  await page.getByRole('radio', { name: /^Automatic The nearest within/ }).click();
+  await expect(getButton(page, /^Tides: San Francisco/)).toBeVisible();
+});
+
 test('a station over 200 km away is named, and used only on request', async ({ page }) => {
   await openTimeline(page, createTestMark('Mumbai', 18.93, 72.83));
   await expect(getButton(page, /km, tides may differ$/)).toBeVisible();

@@ -1,12 +1,13 @@
-import { createFormatter } from '~/lib/format';
-import { describeTideStation } from '../describeStation';
-
-const formatter = createFormatter({ units: 'metric', windUnit: 'kn', uses24HourClock: true });
+import { METRIC_FORMATTER } from '~/test/conditions';
+import { PIER } from '~/test/marks';
+import { describeStations } from '../describeStation';
 
 test.each([
-  [7.64, 'Penarth, 7.6 km'],
-  [50, 'Penarth, 50 km'],
-  [50.6, 'Penarth, 51 km, tides may differ'],
+  [7.64, 'Tides: Penarth, 7.6 km'],
+  [50, 'Tides: Penarth, 50 km'],
+  [50.6, 'Tides: Penarth, 51 km, tides may differ'],
+  [201, 'Nearest station: Penarth, 201 km, tides may differ'],
 ])('a station %d km away reads %p', (distanceKm, expectedText) => {
-  expect(describeTideStation({ name: 'Penarth', distanceKm }, formatter)).toBe(expectedText);
+  const tides = { station: { name: 'Penarth', distanceKm } };
+  expect(describeStations(PIER, { tides }, METRIC_FORMATTER)).toEqual([expectedText]);
 });
