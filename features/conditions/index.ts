@@ -1,5 +1,6 @@
 export * from './components/ComfortBadge';
 export * from './components/WindAgainstTideBadge';
+export * from './components/WorstComfortBadge';
 export * from './model/comfort';
 export * from './model/labels';
 export * from './model/light';
@@ -7,6 +8,7 @@ export * from './model/markDay';
 export * from './model/tide';
 export * from './model/wish';
 export * from './util/describeRatings';
+export * from './util/describeTurn';
 export * from './util/explainComfort';
 export * from './util/light';
 export * from './util/meetsWish';

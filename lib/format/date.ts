@@ -2,7 +2,7 @@ import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { lightFormat } from 'date-fns/lightFormat';
-import { DAY_MS, MINUTE_MS, toEpochDay, type EpochDay } from '../time';
+import { DAY_MS, MINUTE_MS, toEpochDay, type EpochDay, type Interval } from '../time';
 import { getOffsetMs, getPhoneOffsetMs, type TimeZone } from '../timeZone';
 
 const DATE_PATTERNS = {
@@ -44,18 +44,31 @@ export function formatAge(time: number, now: number): string {
   return `${formatDistanceStrict(now, time, { roundingMethod: 'floor' })} ago`;
 }
 
-/** "Sydney, UTC+11", "St Johns, UTC−3:30". */
-export function formatTimeZone(zone: TimeZone, time: number): string {
-  const city = zone.name.slice(zone.name.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  const offsetMinutes = getOffsetMs(zone, time) / MINUTE_MS;
-  if (offsetMinutes === 0) return `${city}, UTC`;
-  const offset = formatMinuteOfDay(Math.abs(offsetMinutes), offsetMinutes % 60 ? 'H:mm' : 'H');
-  return `${city}, UTC${offsetMinutes < 0 ? '−' : '+'}${offset}`;
+/** "UTC+11", "UTC−3:30". */
+function formatUtcOffset(offsetMs: number): string {
+  const minutes = Math.abs(offsetMs) / MINUTE_MS;
+  if (minutes === 0) return 'UTC';
+  return `UTC${offsetMs < 0 ? '−' : '+'}${formatMinuteOfDay(minutes, minutes % 60 ? 'H:mm' : 'H')}`;
 }
 
-/** "Times in Sydney, UTC+11"; `null` if the zone's clock agrees with the phone's at `time`. */
-export function describeForeignTimeZone(zone: TimeZone, time: number): string | null {
-  return getOffsetMs(zone, time) === getPhoneOffsetMs(time)
-    ? null
-    : `Times in ${formatTimeZone(zone, time)}`;
+/** The clocks change at most once a day, so these instants have every offset of `days`. */
+function listFirstAndLastInstants(days: readonly Interval[]): number[] {
+  return days.flatMap(({ start, end }) => [start, end - 1]);
+}
+
+/** "Times in Sydney, UTC+11", or "Times in London, UTC then UTC+1" across a clock change. */
+export function describeTimeZone(zone: TimeZone, days: readonly Interval[]): string {
+  const city = zone.name.slice(zone.name.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  const offsets = listFirstAndLastInstants(days)
+    .map(time => getOffsetMs(zone, time))
+    .filter((offsetMs, index, allOffsets) => offsetMs !== allOffsets[index - 1]);
+  return `Times in ${city}, ${offsets.map(formatUtcOffset).join(' then ')}`;
+}
+
+/** As `describeTimeZone`; `null` if the zone's clock agrees with the phone's throughout `days`. */
+export function describeForeignTimeZone(zone: TimeZone, days: readonly Interval[]): string | null {
+  const isForeign = listFirstAndLastInstants(days).some(
+    time => getOffsetMs(zone, time) !== getPhoneOffsetMs(time),
+  );
+  return isForeign ? describeTimeZone(zone, days) : null;
 }

@@ -21,3 +21,7 @@ export function getWorstWindAgainstTide(hours: readonly MarkHour[]): WindAgainst
     ) ?? null
   );
 }
+
+export function isRatedOnWindAlone({ comfort }: MarkHour): boolean {
+  return comfort?.swellM === null;
+}

@@ -1,9 +1,7 @@
-import { HOUR_MS } from '~/lib/time';
 import type { TideTurn } from '../model/tide';
 
 /** A reversal smaller than this share of the day's range is a stand, not a turn. */
 const MIN_REVERSAL_SHARE = 0.1;
-const MIN_TURN_SPACING_MS = 2 * HOUR_MS;
 
 function isMoreExtreme(turn: TideTurn, other: TideTurn): boolean {
   return turn.type === 'HW' ? turn.heightM > other.heightM : turn.heightM < other.heightM;
@@ -25,8 +23,8 @@ export function selectSignificantTurns(
     } else if (event.type === last.type) {
       if (isMoreExtreme(event, last)) turns[turns.length - 1] = event;
     } else if (
-      event.time - last.time >= MIN_TURN_SPACING_MS &&
-      Math.abs(event.heightM - last.heightM) >= MIN_REVERSAL_SHARE * getDayRangeM(event.time)
+      Math.abs(event.heightM - last.heightM) >=
+      MIN_REVERSAL_SHARE * getDayRangeM(event.time)
     ) {
       turns.push(event);
     }

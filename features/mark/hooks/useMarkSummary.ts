@@ -17,20 +17,20 @@ export function useMarkSummary({ mark, isVisible, onNotice }: MarkSummaryOptions
     dayCount: isVisible ? 1 : 0,
   });
   const station = replies.tides?.station;
-  const notice = replies.forecast && (replies.forecast.notice ?? null);
+  const { forecast } = replies;
   const hasTidesFailed = failedEndpoints.includes('tides');
   const summary = useMemo(
-    () => ({ conditions, station, notice, hasTidesFailed }),
-    [conditions, station, notice, hasTidesFailed],
+    () => ({ conditions, station, forecast, hasTidesFailed }),
+    [conditions, station, forecast, hasTidesFailed],
   );
 
   const [last, setLast] = useState({ mark, summary });
-  const isSettled = station !== undefined || hasTidesFailed;
-  if (isSettled && last.summary !== summary) setLast({ mark, summary });
+  const hasTidesResult = station !== undefined || hasTidesFailed;
+  if (hasTidesResult && last.summary !== summary) setLast({ mark, summary });
 
   useEffect(() => {
-    if (notice !== undefined) onNotice(notice);
-  }, [notice, onNotice]);
+    if (forecast) onNotice(forecast.notice ?? null);
+  }, [forecast, onNotice]);
 
-  return isSettled || last.mark !== mark ? summary : last.summary;
+  return hasTidesResult || last.mark !== mark ? summary : last.summary;
 }

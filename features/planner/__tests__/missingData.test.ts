@@ -2,6 +2,7 @@ import { NO_FLOW_STATION } from '~/features/forecast';
 import { createTestWindow } from '~/test/fishingWindows';
 import { PIER } from '~/test/marks';
 import { createTestReplies } from '~/test/replies';
+import { describeMissingData } from '../util/describeMissingData';
 import { FIRST_DAY, planScenario, type Scenario } from './support';
 
 /** Covers the first day, and the next as padding. */
@@ -72,4 +73,13 @@ test('no preference is blamed for days that have no data', () => {
     prefs: { light: 'dusk' },
   });
   expect(plan).toMatchObject({ knownDayCount: 0, relaxations: [] });
+});
+
+test.each([
+  [['tides', 'flow', 'sunMoon'], 'tides or light'],
+  [['forecast', 'tides'], 'tides'],
+  [['sunMoon'], 'sun times'],
+  [['flow'], 'slack times'],
+])('failed requests for %j are named %p', (failedEndpoints, expectedText) => {
+  expect(describeMissingData(failedEndpoints)).toBe(expectedText);
 });

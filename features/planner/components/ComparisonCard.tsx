@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { PressableCard, Skeleton, Text, TextColumn } from '~/components/ui';
+import { WorstComfortBadge } from '~/features/conditions';
 import { useFormatter } from '~/features/settings';
 import { formatCount, joinDetails } from '~/lib/text';
 import type { MarkComparison } from '../model/comparison';
@@ -8,7 +9,6 @@ import { toTimelineSession, type TimelineSession } from '../util/toTimelineSessi
 import { ComparisonStats } from './ComparisonStats';
 import { FillRing } from './FillRing';
 import { SiteNote } from './SiteNote';
-import { WorstComfortBadge } from './WorstComfortBadge';
 
 const RING_SIZE = 28;
 /** With less room than this for the name, the comfort badge moves under it. */

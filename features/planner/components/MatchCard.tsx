@@ -1,14 +1,13 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { View } from 'react-native';
 import { ActionPressable, Card, IconButton, Text } from '~/components/ui';
-import { describeMoonPhase } from '~/features/conditions';
+import { describeMoonPhase, WorstComfortBadge } from '~/features/conditions';
 import type { Mark } from '~/features/mark';
 import { formatDay } from '~/lib/format';
 import { useAddToCalendar } from '../hooks/useAddToCalendar';
 import { FILL_LABELS, type PlannerDay } from '../model/plannerDay';
 import { FillRing } from './FillRing';
 import { MoonGlyph } from './MoonGlyph';
-import { WorstComfortBadge } from './WorstComfortBadge';
 
 export interface MatchCardProps {
   mark: Mark;

@@ -10,6 +10,7 @@ import { useFormatter } from '~/features/settings';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import { applyPrefs } from '../api/applyPrefs';
 import type { MarkPlan } from '../hooks/useMarkPlan';
+import { describeMissingData } from '../util/describeMissingData';
 import { relaxCriteria } from '../util/listRelaxations';
 
 function NoTideStationState({ markId, station }: { markId: string; station: Station }) {
@@ -33,13 +34,14 @@ function NoTideStationState({ markId, station }: { markId: string; station: Stat
   );
 }
 
-function RequestFailedState({ onRetry }: { onRetry: () => Promise<void> }) {
+function RequestFailedState({ forecast }: Pick<MarkPlan, 'forecast'>) {
   const isOnline = useIsOnline();
-  const retry = useMutation({ mutationFn: onRetry });
+  const retry = useMutation({ mutationFn: forecast.retry });
+  const missingData = describeMissingData(forecast.failedEndpoints);
   return (
     <EmptyState
       icon={CloudOff}
-      title={isOnline ? 'Tides and light couldn’t be fetched' : 'No tides or light saved offline'}
+      title={isOnline ? `Couldn’t fetch the ${missingData}` : `No ${missingData} saved offline`}
       message='The planner needs a signal once for this mark and these dates. After that it works offline.'
     >
       <Button label='Retry' isBusy={retry.isPending} onPress={() => retry.mutate()} />
@@ -49,7 +51,7 @@ function RequestFailedState({ onRetry }: { onRetry: () => Promise<void> }) {
 
 /** Stands in for the results when no day of the plan has the data that it needs. */
 export function MissingDataState({ plan: { dataStatus, forecast, mark } }: { plan: MarkPlan }) {
-  if (dataStatus === 'requestFailed') return <RequestFailedState onRetry={forecast.retry} />;
+  if (dataStatus === 'requestFailed') return <RequestFailedState forecast={forecast} />;
   if (dataStatus === 'noTideStation' && forecast.replies.tides) {
     return <NoTideStationState markId={mark.id} station={forecast.replies.tides.station} />;
   }

@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Banner } from '~/components/ui';
 import { formatCount } from '~/lib/text';
 import type { MarkPlan } from '../hooks/useMarkPlan';
+import { describeMissingData } from '../util/describeMissingData';
 
 export function PartialDataBanner({ plan }: { plan: MarkPlan }) {
   const { dataStatus, days, knownDayCount, forecast } = plan;
@@ -14,7 +15,7 @@ export function PartialDataBanner({ plan }: { plan: MarkPlan }) {
     <Banner
       icon={CloudOff}
       tone='warning'
-      message={`This plan leaves out ${formatCount(days.length - knownDayCount, 'day')} with no saved tides or light.`}
+      message={`This plan leaves out ${formatCount(days.length - knownDayCount, 'day')} with no saved ${describeMissingData(forecast.failedEndpoints)}.`}
       action={{ label: 'Retry', onPress: () => void forecast.retry() }}
     />
   );

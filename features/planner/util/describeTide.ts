@@ -1,5 +1,6 @@
 import {
   describeTideSize,
+  describeTurn,
   TIDE_STATE_LABELS,
   type MarkDay,
   type MarkHour,
@@ -44,7 +45,7 @@ export function describeNearestTurns(
   const turns = listNearestTurns(hours, wish);
   if (turns.length === 0) return null;
   return turns
-    .map(turn => `${turn.type}${NO_BREAK_SPACE}${formatter.formatTime(turn.time, zone)}`)
+    .map(turn => describeTurn(turn, zone, formatter).replace(' ', NO_BREAK_SPACE))
     .join(', ');
 }
 

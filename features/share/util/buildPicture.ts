@@ -13,7 +13,7 @@ import {
 import { formatDay } from '~/lib/format';
 import { joinDetails } from '~/lib/text';
 import { PALETTES } from '~/lib/theme/palette';
-import type { EpochDay } from '~/lib/time';
+import { toIsoDate, type EpochDay } from '~/lib/time';
 import type { PictureOptions, SharePicture } from '../model/picture';
 import { createColumn } from './createColumn';
 import { describePicture, type PictureSubject } from './describePicture';
@@ -48,7 +48,7 @@ export function buildPicture(input: PictureInput, options: PictureOptions): Shar
   );
   if (!days[0])
     throw new RangeError(`firstDayIndex ${options.firstDayIndex} is outside conditions.days`);
-  const text = describePicture(input, conditions.zone, days[0], options.hidesName);
+  const text = describePicture(input, conditions.zone, days, options.hidesName);
 
   const bands = days.map(day => ({
     heading: joinDetails([formatDay(day.day, 'full'), describeTideSize(day)]),
@@ -86,7 +86,8 @@ export function buildPicture(input: PictureInput, options: PictureOptions): Shar
   return {
     ...size,
     shapes: [{ kind: 'rect', x: 0, y: 0, ...size, fill: palette.card }, ...column.shapes],
-    fileName: text.fileName,
+    // Never the mark's name, which a file name would carry further than the picture.
+    fileName: `youngflood-${toIsoDate(days[0].day)}.png`,
     description: `${text.title}: ${days.map(day => formatDay(day.day, 'long')).join(', ')}`,
   };
 }

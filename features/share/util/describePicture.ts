@@ -7,9 +7,9 @@ import {
   type Replies,
 } from '~/features/forecast';
 import type { Mark } from '~/features/mark';
-import { formatDay, formatTimeZone, type Formatter } from '~/lib/format';
-import { toIsoDate } from '~/lib/time';
+import { describeTimeZone, formatDay, type Formatter } from '~/lib/format';
 import { getLocalDay, type TimeZone } from '~/lib/timeZone';
+import { describeKey } from './describeKey';
 
 const PRIVATE_TITLE = 'Private mark';
 
@@ -23,20 +23,19 @@ export interface PictureText {
   title: string;
   headerLines: string[];
   footerLines: string[];
-  fileName: string;
 }
 
 /** All the words on a picture that are not the timeline's own. With `hidesName`, none locates the mark. */
 export function describePicture(
   { mark, replies, formatter }: PictureSubject,
   zone: TimeZone,
-  firstDay: MarkDay,
+  days: readonly MarkDay[],
   hidesName: boolean,
 ): PictureText {
   const { forecast, tides } = replies;
   const stationLines = hidesName ? [] : describeStations(mark, replies, formatter);
 
-  const facts = [hidesName ? 'Local times' : `Times in ${formatTimeZone(zone, firstDay.start)}`];
+  const facts = [hidesName ? 'Local times' : describeTimeZone(zone, days)];
   if (hidesName && tides && usesTides(mark, tides) && isDistantStation(tides.station))
     facts.push('tides may differ');
   if (forecast) {
@@ -54,12 +53,11 @@ export function describePicture(
       ...(forecast?.notice ? [forecast.notice] : []),
     ],
     footerLines: [
+      describeKey(days.flatMap(day => day.hours)),
       'Not a safety verdict or a navigation aid. Check the national marine forecast.',
       listCredits(replies)
         .map(credit => credit.text)
         .join(' · '),
     ],
-    // Never the mark's name, which a file name would carry further than the picture.
-    fileName: `youngflood-${toIsoDate(firstDay.day)}.png`,
   };
 }

@@ -1,5 +1,6 @@
 import { ListRow } from '~/components/ui';
 import type { Station } from '~/contract';
+import { describeTurn } from '~/features/conditions';
 import { useSiteForecast, type Site, type SiteConditions } from '~/features/forecast';
 import { useFormatter } from '~/features/settings';
 import { useNow } from '~/hooks/useNow';
@@ -34,7 +35,7 @@ export function StationRow({ site, station, field, isSelected, onPress }: Statio
   const { conditions } = useSiteForecast({ ...site, [field]: station.id }, NEXT_TURN_SELECTION);
   const nextTurn = conditions && listTurns(conditions, field).find(turn => turn.time >= now);
   const nextTurnText = nextTurn
-    ? `${nextTurn.type} ${formatter.formatTime(nextTurn.time, conditions.zone)}`
+    ? describeTurn(nextTurn, conditions.zone, formatter)
     : MISSING_VALUE;
   return (
     <ListRow

@@ -30,7 +30,7 @@ export function TimelineNotices({
 }: TimelineNoticesProps) {
   const formatter = useFormatter();
   const firstShownTime = Math.max(useNow(), getDaysInterval(conditions.days).start);
-  const zoneNote = useClockValue(() => describeForeignTimeZone(conditions.zone, firstShownTime));
+  const zoneNote = useClockValue(() => describeForeignTimeZone(conditions.zone, conditions.days));
   const { tides } = forecast.replies;
   const notes = [
     isWithinForecast

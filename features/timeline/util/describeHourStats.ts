@@ -1,6 +1,7 @@
 import {
   classifyShoreWind,
   describePolarDay,
+  describeTurn,
   type MarkDay,
   type MarkHour,
   type ShoreWind,
@@ -48,9 +49,7 @@ export function describeTide(context: HourContext): HourStat {
   return {
     label: tide.direction === 'flood' ? 'Tide rising' : 'Tide falling',
     value: formatter.height.format(tide.heightM),
-    detail: nextTurn
-      ? `${nextTurn.type} ${formatter.formatTime(nextTurn.time, conditions.zone)}`
-      : tide.direction,
+    detail: nextTurn ? describeTurn(nextTurn, conditions.zone, formatter) : tide.direction,
   };
 }
 

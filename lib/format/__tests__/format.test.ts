@@ -1,5 +1,11 @@
-import { createFormatter, formatAge, formatDay, formatTimeZone } from '..';
-import { HOUR_MS, MINUTE_MS, parseIsoDate } from '../../time';
+import {
+  createFormatter,
+  describeForeignTimeZone,
+  describeTimeZone,
+  formatAge,
+  formatDay,
+} from '..';
+import { DAY_MS, HOUR_MS, MINUTE_MS, parseIsoDate } from '../../time';
 
 const metric = createFormatter({ units: 'metric', windUnit: 'kn', uses24HourClock: true });
 const imperial = createFormatter({ units: 'imperial', windUnit: 'mph', uses24HourClock: false });
@@ -51,7 +57,15 @@ test.each([
   ['America/St_Johns', -3.5, 'St Johns, UTC−3:30'],
   ['Atlantic/Reykjavik', 0, 'Reykjavik, UTC'],
 ])('%s at %d hours is %p', (name, offsetHours, expectedText) => {
-  expect(formatTimeZone({ name, initialOffsetMs: offsetHours * HOUR_MS, transitions: [] }, 0)).toBe(
-    expectedText,
-  );
+  const zone = { name, initialOffsetMs: offsetHours * HOUR_MS, transitions: [] };
+  expect(describeTimeZone(zone, [{ start: 0, end: DAY_MS }])).toBe(`Times in ${expectedText}`);
+});
+
+test('a zone whose clock leaves the phone’s during the shown days is named', () => {
+  const transitions = [{ time: HOUR_MS, offsetMs: HOUR_MS }];
+  const zone = { name: 'Europe/London', initialOffsetMs: 0, transitions };
+  const getPhoneOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(0);
+  const note = describeForeignTimeZone(zone, [{ start: 0, end: DAY_MS }]);
+  getPhoneOffset.mockRestore();
+  expect(note).toBe('Times in London, UTC then UTC+1');
 });

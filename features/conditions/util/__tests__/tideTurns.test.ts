@@ -26,8 +26,6 @@ test('a reversal over 10% of the range is a turn', () => {
   expect(selectTurnHours(['HW', 6, 4.8], ['LW', 8, 4.39], ['HW', 10, 5])).toEqual([6, 8, 10]);
 });
 
-test('turns under two hours apart become one', () => {
-  expect(selectTurnHours(['LW', 6, 1], ['HW', 7.5, 2], ['LW', 9, 1.2], ['HW', 14, 5])).toEqual([
-    6, 14,
-  ]);
+test('a full fall in under two hours keeps its low water', () => {
+  expect(selectTurnHours(['HW', 6, 5], ['LW', 7.9, 1], ['HW', 19, 4.8])).toEqual([6, 7.9, 19]);
 });

@@ -46,7 +46,7 @@ export const MarkCard = memo(function MarkCard({
         <View className='gap-0.5'>
           <View className='flex-row flex-wrap items-start gap-x-2 pr-8'>
             <Text className='max-w-full grow font-bold text-lg'>{mark.name}</Text>
-            {summary.conditions && <CurrentComfort conditions={summary.conditions} />}
+            <CurrentComfort summary={summary} />
           </View>
           <View className='flex-row items-center gap-1.5'>
             <Icon as={kind.icon} color='muted-foreground' size={15} />

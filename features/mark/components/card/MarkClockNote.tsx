@@ -1,9 +1,9 @@
 import { Text } from '~/components/ui';
+import type { SiteConditions } from '~/features/forecast';
 import { useClockValue } from '~/hooks/useNow';
 import { describeForeignTimeZone } from '~/lib/format';
-import type { TimeZone } from '~/lib/timeZone';
 
-export function MarkClockNote({ zone }: { zone: TimeZone }) {
-  const note = useClockValue(now => describeForeignTimeZone(zone, now));
+export function MarkClockNote({ conditions: { zone, days } }: { conditions: SiteConditions }) {
+  const note = useClockValue(() => describeForeignTimeZone(zone, days));
   return note !== null && <Text variant='caption'>{note}</Text>;
 }

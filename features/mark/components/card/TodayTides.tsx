@@ -53,7 +53,7 @@ export function TodayTides({ summary }: { summary: MarkSummary }) {
       ) : (
         <TideTurnRow turns={day.turns} zone={conditions.zone} />
       )}
-      <MarkClockNote zone={conditions.zone} />
+      <MarkClockNote conditions={conditions} />
     </>
   );
 }

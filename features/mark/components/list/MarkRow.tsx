@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { ActionPressable, Text } from '~/components/ui';
+import { describeTurn } from '~/features/conditions';
 import { useFormatter } from '~/features/settings';
 import { useNow } from '~/hooks/useNow';
 import { mergeClasses } from '~/lib/mergeClasses';
@@ -24,11 +25,12 @@ export const MarkRow = memo(function MarkRow({
   const { mark } = summaryOptions;
   const formatter = useFormatter();
   const now = useNow();
-  const { conditions } = useMarkSummary(summaryOptions);
+  const summary = useMarkSummary(summaryOptions);
+  const { conditions } = summary;
   const nextTurns = conditions?.turns
     .filter(turn => turn.time >= now)
     .slice(0, 2)
-    .map(turn => `${turn.type} ${formatter.formatTime(turn.time, conditions.zone)}`)
+    .map(turn => describeTurn(turn, conditions.zone, formatter))
     .join(' · ');
   return (
     <ActionPressable
@@ -46,10 +48,10 @@ export const MarkRow = memo(function MarkRow({
         <Text variant='strong' numberOfLines={2} className='grow basis-1/2'>
           {mark.name}
         </Text>
-        {conditions && <CurrentComfort conditions={conditions} />}
+        <CurrentComfort summary={summary} />
       </View>
       <Text variant='detail'>{nextTurns || MARK_KIND_DISPLAY[mark.kind].label}</Text>
-      {conditions && <MarkClockNote zone={conditions.zone} />}
+      {conditions && <MarkClockNote conditions={conditions} />}
     </ActionPressable>
   );
 });

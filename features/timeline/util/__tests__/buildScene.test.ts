@@ -149,3 +149,17 @@ test('a tile holds no more shapes in a 16-day scene than in a 2-day one', () => 
   const countFirstTileShapes = dayCount => splitIntoTiles(createScene({ dayCount }))[0].length;
   expect(countFirstTileShapes(16)).toBe(countFirstTileShapes(2));
 });
+
+test('turns under two hours apart share one label', () => {
+  const getSawtoothHeightM = time => {
+    const hour = (time / HOUR_MS) % 24;
+    return hour <= 20 ? hour / 10 : Math.max(0, 42 - 2 * hour) + (hour - 24) / 10;
+  };
+  const texts = listDistinctTexts(createScene({ getHeightM: getSawtoothHeightM }), 'sky');
+  expect(texts.filter(text => /^[HL]W/.test(text))).toEqual(['HW 20:00 · 2.0, LW 21:00 · −0.3']);
+});
+
+test('unrated hours have no band, so their dash differs from the Settled glyph', () => {
+  const scene = createScene({ getWeather: () => ({ windMs: null }) });
+  expect(listShapes(scene, 'comfort', 'rect').filter(rect => rect.radius)).toEqual([]);
+});

@@ -36,6 +36,9 @@ export function buildComfortLayer({ hours, palette, getX }: LayerContext, row: R
         text: getLabel(rating, width),
         style,
       }));
+      // On a band, the dash of a missing value would read as the flat line of Settled.
+      if (rating === 'unrated') return labels;
+
       return [
         {
           kind: 'rect',
@@ -44,7 +47,7 @@ export function buildComfortLayer({ hours, palette, getX }: LayerContext, row: R
           width: width - 2,
           height: row.height - 2 * INSET,
           radius: 6,
-          fill: palette[role],
+          fill: palette[rating],
         },
         ...labels,
       ];
