@@ -13,8 +13,8 @@ import { toStationPlace, type GazetteerPlace } from './stationPlace';
 /** One searchable name of a town or tide station. */
 export interface PlaceEntry {
   key: string;
-  /** A `tail` is the name from a later word onward, so that "Isaac" finds Port Isaac. */
-  kind: 'name' | 'alias' | 'tail';
+  /** A `suffix` is the name from a later word onward, so that "Isaac" finds Port Isaac. */
+  kind: 'name' | 'alias' | 'suffix';
   /** A row of the town table, or a station. */
   source: number | CatalogStation;
   population: number;
@@ -41,7 +41,7 @@ function listEntries(name: PlaceEntry, aliases: readonly string[]): PlaceEntry[]
   }
   if (name.isOnCoast) {
     for (const space of name.key.matchAll(/ /g)) {
-      entries.push({ ...name, key: name.key.slice(space.index + 1), kind: 'tail' });
+      entries.push({ ...name, key: name.key.slice(space.index + 1), kind: 'suffix' });
     }
   }
   return entries;

@@ -10,7 +10,7 @@ interface Match {
 
 // A score is the sum of these and log10 of the population, so a point is a tenfold population.
 const MATCH_SCORES = { exact: 12, wholeWords: 7.5, prefix: 6, similar: 0 };
-const KIND_SCORES = { name: 0, alias: -3.5, tail: -4.5 };
+const KIND_SCORES = { name: 0, alias: -3.5, suffix: -4.5 };
 const REGION_SCORES = { exact: 0, partial: -5, none: -Infinity };
 const COAST_SCORE = 4.5;
 

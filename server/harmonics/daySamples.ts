@@ -46,8 +46,8 @@ function sumHarmonics(station: HarmonicStation, day: EpochDay, astronomyDay: Epo
 function sampleDay(station: HarmonicStation, day: EpochDay): number[] {
   const newYear = Date.UTC(getUtcYear((day + 1) * DAY_MS));
   const newYearDay = newYear / DAY_MS;
-  const touchesNewYear = day === newYearDay - 1 || day === newYearDay;
-  if (!touchesNewYear || getConvention(station.id) !== 'noaa')
+  const isAdjacentToNewYear = day === newYearDay - 1 || day === newYearDay;
+  if (!isAdjacentToNewYear || getConvention(station.id) !== 'noaa')
     return sumHarmonics(station, day, day);
 
   const newYearSamples = sumHarmonics(station, day, newYearDay);

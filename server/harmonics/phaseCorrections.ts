@@ -29,11 +29,11 @@ export function getMidYear(date: Date): Date {
 
 function getNoaaCorrections(date: Date): PhaseCorrections {
   const perigeeDeg = astro(new Date(Date.UTC(date.getUTCFullYear(), 0, 1))).p.value;
-  const isQuadrantLost = Math.cos(astro(getMidYear(date)).P.value * RADIANS_PER_DEGREE) < 0;
+  const hasQuadrantError = Math.cos(astro(getMidYear(date)).P.value * RADIANS_PER_DEGREE) < 0;
   return {
     M3: { addDeg: 180 },
-    // The predictor counts the perigee twice, and its Schureman formula loses a quadrant.
-    M1: { addDeg: perigeeDeg + (isQuadrantLost ? 180 : 0) },
+    // The predictor counts the perigee twice, and its Schureman formula has a quadrant error.
+    M1: { addDeg: perigeeDeg + (hasQuadrantError ? 180 : 0) },
   };
 }
 

@@ -1,5 +1,5 @@
 import { interpolateLinear } from '~/lib/math';
-import { findBoundary } from '~/server/util/findBoundary';
+import { findFirstIndex } from '~/lib/sortedArray';
 
 /** An event at a subordinate station, with the reference station's event that it was offset from. */
 export type Shifted<Event> = Event & { reference: Event };
@@ -16,8 +16,7 @@ export function findSegment<Event extends { time: number }>(
   events: readonly Shifted<Event>[],
   time: number,
 ): Segment<Event> {
-  const isPast = (index: number) => (events[index]?.time ?? Infinity) <= time;
-  const nextIndex = findBoundary({ start: -1, end: events.length }, 1, isPast);
+  const nextIndex = findFirstIndex(events, event => event.time > time);
   const previous = events[nextIndex - 1];
   const next = events[nextIndex];
   if (!previous || !next) throw new RangeError('events must surround time');

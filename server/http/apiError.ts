@@ -1,7 +1,7 @@
 import type { Context } from 'hono';
 import type { ErrorReply } from '~/contract/common';
 
-export const ERROR_STATUSES = {
+const ERROR_STATUSES = {
   invalid_query: 400,
   not_found: 404,
   rate_limited: 429,

@@ -9,15 +9,16 @@ export interface PredictionCache<Prediction> {
 export function createPredictionCache<Prediction extends object>(
   maxDayCount: number,
 ): PredictionCache<Prediction> {
-  const cache = new LRUCache<string, Prediction>({ maxSize: maxDayCount });
+  const cache = new LRUCache<string, Prediction, () => Prediction>({
+    maxSize: maxDayCount,
+    memoMethod: (_key, _stale, { context: predict }) => predict(),
+  });
   return {
     getOrPredict(stationId, { start, end }, predict) {
-      const key = `${stationId} ${start} ${end}`;
-      const cached = cache.get(key);
-      if (cached) return cached;
-      const prediction = predict();
-      cache.set(key, prediction, { size: Math.ceil((end - start) / DAY_MS) });
-      return prediction;
+      return cache.memo(`${stationId} ${start} ${end}`, {
+        context: predict,
+        sizeCalculation: () => Math.ceil((end - start) / DAY_MS),
+      });
     },
   };
 }
