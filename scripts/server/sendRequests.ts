@@ -5,8 +5,6 @@ import { finished } from 'node:stream/promises';
 export interface RequestResult {
   status: number | undefined;
   headers: IncomingHttpHeaders;
-  /** The size of the body as sent, before decompression. */
-  byteCount: number;
   durationMs: number;
 }
 
@@ -20,10 +18,9 @@ async function sendRequest(url: string, agent: Agent): Promise<RequestResult> {
   const start = performance.now();
   const request = get(url, { agent, headers: { 'Accept-Encoding': 'gzip' } });
   const [response] = (await once(request, 'response')) as [IncomingMessage];
-  let byteCount = 0;
-  await finished(response.on('data', (chunk: Buffer) => (byteCount += chunk.length)));
+  await finished(response.resume());
   const { statusCode: status, headers } = response;
-  return { status, headers, byteCount, durationMs: performance.now() - start };
+  return { status, headers, durationMs: performance.now() - start };
 }
 
 /** Requests each path exactly once, with no retry. Rejects unless every status is 200. */

@@ -54,7 +54,7 @@ export async function startServerProcess(
 
   const origin = `http://127.0.0.1:${port}`;
   if (!(await waitUntilAnswering(origin, child))) {
-    throw new Error(`${command} did not start:\n${getOutput()}`);
+    throw new Error(`${child.spawnargs.join(' ')} did not start:\n${getOutput()}`);
   }
 
   async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
@@ -71,8 +71,8 @@ export async function startBackend(
   providers: FakeWeatherProviders,
   environment: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  const nodeArguments = packageJson.scripts.server.replace('exec node ', '').split(' ');
-  return startServerProcess([process.execPath, ...nodeArguments], await findFreePort(), {
+  // Not through npm, whose own process would receive the signals and have its memory measured.
+  return startServerProcess(['sh', '-c', packageJson.scripts.server], await findFreePort(), {
     RATE_LIMIT_PER_MINUTE: '100000000',
     ...providers.environment,
     ...environment,

@@ -7,7 +7,7 @@ import { listTimes } from '~/server/util/time';
 import {
   getSweepInterval,
   listAdjacentPairs,
-  listSeamDays,
+  listMonthBoundaryDays,
   listViolations,
   sliceByTime,
 } from './invariants';
@@ -26,7 +26,7 @@ export function checkFlowStation({ record }: CatalogStation, year: number): stri
   const pairs = listAdjacentPairs(whole.events);
 
   /** Between two events, the stream neither reverses nor exceeds the stronger of them. */
-  function boundsSamples([first, second]: [FlowEvent, FlowEvent]): boolean {
+  function areSamplesWithinBounds([first, second]: [FlowEvent, FlowEvent]): boolean {
     const getIndex = (time: number) => Math.ceil((time - interval.start) / HOUR_MS);
     const minKn = Math.min(0, first.speedKn, second.speedKn) - SPEED_TOLERANCE_KN;
     const maxKn = Math.max(0, first.speedKn, second.speedKn) + SPEED_TOLERANCE_KN;
@@ -46,8 +46,8 @@ export function checkFlowStation({ record }: CatalogStation, year: number): stri
         first.type === second.type || [first.type, second.type].includes('slack'),
     ),
     'a peak separates slacks': pairs.every(pair => pair.some(({ type }) => type !== 'slack')),
-    'samples agree with events': pairs.every(boundsSamples),
-    'cuts of the span agree': listSeamDays(year).every(day =>
+    'samples agree with events': pairs.every(areSamplesWithinBounds),
+    'single days match the whole span': listMonthBoundaryDays(year).every(day =>
       isDeepStrictEqual(predictHourly(day), sliceFlow(whole, day)),
     ),
   });

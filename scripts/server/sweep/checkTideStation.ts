@@ -10,7 +10,7 @@ import { padInterval } from '~/server/util/time';
 import {
   getSweepInterval,
   listAdjacentPairs,
-  listSeamDays,
+  listMonthBoundaryDays,
   listViolations,
   sliceByTime,
 } from './invariants';
@@ -18,7 +18,7 @@ import {
 /** Both heights are rounded to the centimetre. */
 const HEIGHT_TOLERANCE_M = 0.0201;
 
-/** A longer gap means a lost pair of turns, unless the tide is so small that seasons outweigh it. */
+/** A longer gap means a missing pair of turns, unless the tide is so small that seasons outweigh it. */
 const MAX_TURN_GAP_MS = 27 * HOUR_MS;
 const MIN_TIDAL_RANGE_M = 0.1;
 
@@ -56,10 +56,10 @@ export function checkTideStation({ id, record }: CatalogStation, year: number): 
     'no high is below an adjacent low': pairs.every(([first, second]) =>
       first.type === 'HW' ? first.heightM >= second.heightM : first.heightM <= second.heightM,
     ),
-    'no tide is lost':
+    'no gap between events exceeds MAX_TURN_GAP_MS':
       getMeanRangeM(id) < MIN_TIDAL_RANGE_M || gapsMs.every(gapMs => gapMs <= MAX_TURN_GAP_MS),
     'events lie on the curve': whole.events.every(event => isOnCurve(event, curve)),
-    'cuts of the span agree': listSeamDays(year).every(day =>
+    'single days match the whole span': listMonthBoundaryDays(year).every(day =>
       isPartOf(predictTide(record, day), whole, day),
     ),
   });

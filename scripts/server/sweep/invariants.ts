@@ -1,15 +1,15 @@
 import { DAY_MS, toIsoInstant, type Interval } from '~/lib/time';
 
-/** The year and a week either side, so that both of its seams are inside. */
+/** The year and a week either side, so that both year boundaries are inside. */
 export function getSweepInterval(year: number): Interval {
   return { start: Date.UTC(year - 1, 11, 25), end: Date.UTC(year + 1, 0, 8) };
 }
 
-/** The day before and the day after each seam between months, both New Years included. */
-export function listSeamDays(year: number): Interval[] {
-  return Array.from({ length: 13 }, (_, month) => Date.UTC(year, month)).flatMap(seam => [
-    { start: seam - DAY_MS, end: seam },
-    { start: seam, end: seam + DAY_MS },
+/** The day before and the day after each month boundary, both New Years included. */
+export function listMonthBoundaryDays(year: number): Interval[] {
+  return Array.from({ length: 13 }, (_, month) => Date.UTC(year, month)).flatMap(boundary => [
+    { start: boundary - DAY_MS, end: boundary },
+    { start: boundary, end: boundary + DAY_MS },
   ]);
 }
 
