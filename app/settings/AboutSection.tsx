@@ -1,10 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Database from 'lucide-react-native/icons/database';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
-import { Icon, ListRow, type ListRowProps } from '~/components/ui';
+import { DisclosureRow } from '~/components/ui';
 import {
   LegalSheet,
   PRIVACY_POLICY,
@@ -13,10 +12,6 @@ import {
   TERMS_OF_USE,
 } from '~/features/settings';
 import { CreditsSheet } from './CreditsSheet';
-
-function DisclosureRow(props: ListRowProps) {
-  return <ListRow trailing={<Icon as={ChevronRight} color='muted-foreground' />} {...props} />;
-}
 
 export function AboutSection({ onOpenCoverage }: { onOpenCoverage: () => void }) {
   const [openSheet, setOpenSheet] = useState<'credits' | 'privacy' | 'terms' | null>(null);

@@ -3,5 +3,5 @@ export * from './api/findArea';
 export * from './components/CoverageList';
 export * from './components/NotCoveredState';
 export type { Area } from './model/area';
-export * from './util/describeArea';
+export * from './util/getCountryQualifier';
 export * from './util/sortAreasByDistance';

@@ -1,7 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Card, Icon, ListRow, Text } from '~/components/ui';
+import { Card, DisclosureRow, Text } from '~/components/ui';
 import type { Area } from '../model/area';
-import { getCountryQualifier } from '../util/describeArea';
+import { getCountryQualifier } from '../util/getCountryQualifier';
 import type { CountryGroup } from '../util/groupAreas';
 
 export interface CountryCardProps {
@@ -20,11 +19,10 @@ export function CountryCard({ country, describeArea, onOpenArea }: CountryCardPr
         </Text>
       )}
       {country.areas.map(area => (
-        <ListRow
+        <DisclosureRow
           key={area.code}
           title={area.name}
           description={describeArea(area)}
-          trailing={<Icon as={ChevronRight} color='muted-foreground' />}
           onPress={() => onOpenArea(area)}
         />
       ))}

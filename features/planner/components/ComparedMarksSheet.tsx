@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
-import { Button, CheckIndicator, ListRow, SearchBox, Sheet, Text } from '~/components/ui';
+import { Button, CheckboxRow, SearchBox, Sheet, Text } from '~/components/ui';
 import { searchMarks, type Mark } from '~/features/mark';
 import { useFormatter } from '~/features/settings';
 import { getDistanceKm } from '~/lib/geo';
@@ -22,17 +22,13 @@ function MarkChecklist({ origin, sortedMarks, chosenIds }: ComparedMarks) {
 
   function renderMark({ item: mark }: { item: Mark }) {
     const isChosen = chosenIds.includes(mark.id);
-    const isDisabled = isFull && !isChosen;
     const distance = describeDistance(getDistanceKm(origin, mark));
     return (
-      <ListRow
-        role='checkbox'
-        aria-checked={isChosen}
+      <CheckboxRow
+        isChecked={isChosen}
         title={mark.name}
         description={mark.id === origin.id ? undefined : `${distance} from ${origin.name}`}
-        trailing={<CheckIndicator isChecked={isChosen} />}
-        disabled={isDisabled}
-        className={isDisabled ? 'opacity-50' : undefined}
+        disabled={isFull && !isChosen}
         onPress={() => toggleChosenMark(mark.id)}
       />
     );

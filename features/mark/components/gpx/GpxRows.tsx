@@ -7,15 +7,13 @@ import { useSavedMarks } from '../../hooks/useSavedMarks';
 export function GpxRows({ onImport }: { onImport: () => void }) {
   const marks = useSavedMarks();
   const exportGpx = useGpxExport();
-  const hasMarks = marks.length > 0;
   return (
     <>
       <ListRow icon={FileDown} title='Import GPX' onPress={onImport} />
       <ListRow
         icon={FileUp}
         title='Export GPX'
-        disabled={!hasMarks}
-        className={hasMarks ? undefined : 'opacity-50'}
+        disabled={marks.length === 0}
         onPress={() => exportGpx(marks)}
       />
     </>

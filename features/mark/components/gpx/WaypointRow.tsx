@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { CheckIndicator, ListRow, Text } from '~/components/ui';
+import { CheckboxRow, Text } from '~/components/ui';
 import { formatDecimalPosition } from '~/features/place';
 import type { Waypoint } from '../../model/waypoint';
 
@@ -20,17 +20,11 @@ export function WaypointRow({ waypoint, choice }: WaypointRowProps) {
     );
   }
   return (
-    <ListRow
-      role='checkbox'
-      aria-checked={choice.isChecked}
+    <CheckboxRow
+      isChecked={choice.isChecked}
       title={waypoint.name}
       description={position}
       disabled={choice.isDisabled}
-      trailing={
-        <View className={choice.isDisabled ? 'opacity-30' : undefined}>
-          <CheckIndicator isChecked={choice.isChecked} />
-        </View>
-      }
       className='rounded-none border-t border-border px-0'
       onPress={choice.onToggle}
     />

@@ -1,6 +1,5 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Globe from 'lucide-react-native/icons/globe';
-import { Icon, ListRow } from '~/components/ui';
+import { DisclosureRow } from '~/components/ui';
 import { getCountryQualifier, type Area } from '~/features/coverage';
 
 interface AreaRowProps {
@@ -10,12 +9,11 @@ interface AreaRowProps {
 
 export function AreaRow({ area, onPress }: AreaRowProps) {
   return (
-    <ListRow
+    <DisclosureRow
       icon={Globe}
       title={area.name}
       description={getCountryQualifier(area)}
       accessibilityHint='Opens the coverage list, to browse another area'
-      trailing={<Icon as={ChevronRight} color='muted-foreground' />}
       className='bg-accent'
       onPress={onPress}
     />
