@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { GOLDEN_GATE, PIER, SYDNEY_HEADS } from '~/test/marks';
-import { getButton, openApp, setDevChoice } from './support/app';
+import { getButton, openApp, setDevChoice, type AppOptions } from './support/app';
 import { expect, isolatedTest, test } from './support/test';
 
 function getField(page: Page, name: string) {
@@ -57,40 +57,62 @@ test('acceptance check 3: 51.5, −3.2 saved as Pier shows its tide station', as
   await expect(page.getByRole('heading', { name: 'Pier' })).toBeVisible();
 });
 
-test('a place offers its name, and the pin moves its coordinates', async ({ page }) => {
+async function pickPenarth(page: Page): Promise<void> {
   await openApp(page);
   await page.getByRole('searchbox').fill('penarth');
   await getButton(page, /^Penarth Wales/).click();
+}
+
+async function openAddMark(page: Page, options?: AppOptions): Promise<void> {
+  await openApp(page, options);
+  await getButton(page, 'Add mark').click();
+}
+
+test('a picked place fills the name and the coordinates', async ({ page }) => {
+  await pickPenarth(page);
   await expect(getField(page, 'Name')).toHaveValue('Penarth');
   await expect(getField(page, 'Coordinates')).toHaveValue('51.43860, −3.17342');
+});
 
+test('the coordinates follow the pin when it is dragged or dropped', async ({ page }) => {
+  await pickPenarth(page);
   const map = page.getByRole('group', { name: 'Map' });
-  await getButton(page, 'Pin').dragTo(map, { targetPosition: { x: 280, y: 200 } });
+  await getButton(page, 'Your mark').dragTo(map, { targetPosition: { x: 280, y: 200 } });
   await expect(getField(page, 'Coordinates')).toHaveValue(/^51\.(39|40)\d+, −3\.11\d+$/);
   await map.click({ position: { x: 40, y: 60 } });
   await expect(getField(page, 'Coordinates')).toHaveValue(/^51\.45\d+, −3\.25\d+$/);
 });
 
-test('typed text outlasts errors, Back and no signal, and the station fills in later', async ({
-  page,
-}) => {
-  await openApp(page, { network: 'offline', location: 'denied' });
-  await getButton(page, 'Add mark').click();
+test('with no signal and no location, both failures point to the coordinates', async ({ page }) => {
+  await openAddMark(page, { network: 'offline', location: 'denied' });
   await page.getByRole('searchbox').fill('penarth');
-  await expect(page.getByText('Place search can’t be reached')).toBeVisible();
   await getButton(page, 'Use my location').click();
-  await expect(page.getByText('Location is off for Youngflood')).toBeVisible();
+  await expect(page.getByRole('status')).toHaveText([
+    /^Place search can’t be reached.*enter coordinates/,
+    /^Location is off for Youngflood.*enter coordinates/,
+  ]);
+});
 
+test('an invalid draft shows each error at its field', async ({ page }) => {
+  await openAddMark(page);
   await getField(page, 'Coordinates').fill('51.5');
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText([
     'The longitude is missing.',
     'Give the mark a name.',
   ]);
+});
+
+test('Back asks before it discards typed text', async ({ page }) => {
+  await openAddMark(page);
+  await getField(page, 'Coordinates').fill('51.5');
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
   await expect(getField(page, 'Coordinates')).toHaveValue('51.5');
+});
 
+test('a mark saved offline gets its station when the signal returns', async ({ page }) => {
+  await openAddMark(page, { network: 'offline' });
   await getField(page, 'Coordinates').fill('51.5, -3.2');
   await getField(page, 'Name').fill('Pier');
   await getButton(page, 'Save').click();

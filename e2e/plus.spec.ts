@@ -104,11 +104,14 @@ test('a refused purchase stays free, and Retry completes it', async ({ page }) =
   await expect(getHeading(page, 'Plus trial')).toBeVisible();
 });
 
-test('an empty restore is reported, and a cancelled purchase is not', async ({ page }) => {
+test('an empty restore is reported', async ({ page }) => {
   await openUpgrade(page);
   await getButton(page, 'Restore').click();
   await expect(page.getByRole('status')).toContainText('No Plus subscription was found');
-  await setDevChoice(page, 'storeAnswer', 'cancelled');
+});
+
+test('a cancelled purchase stays free, with no message', async ({ page }) => {
+  await openUpgrade(page, { storeAnswer: 'cancelled' });
   await getButton(page, START_TRIAL).click();
   await expect(page.getByRole('status')).toBeHidden();
   await getButton(page, 'Stay on free').click();

@@ -4,7 +4,7 @@ import { serializeTables, type TableRows } from '~/test/serializeTables';
 import { APP_URL, BACKEND_URL } from './addresses';
 
 /** A Friday. The app and the backend both start from it, so tests give the same result every day. */
-export const TEST_NOW = '2027-01-08T10:30:00Z';
+const TEST_NOW = '2027-01-08T10:30:00Z';
 
 export interface AppOptions extends Partial<Pick<DevSettings, DevChoiceName>> {
   now?: string;

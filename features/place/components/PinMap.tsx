@@ -35,7 +35,7 @@ export function PinMap({ position, onMove }: PinMapProps) {
       <View className='h-56 overflow-hidden rounded-2xl border border-border md:h-72'>
         <SatelliteMap
           region={region}
-          pins={position ? [{ id: 'pin', label: 'Pin', position }] : []}
+          pins={position ? [{ id: 'pin', label: 'Your mark', position }] : []}
           onPressMap={movePin}
           onDragPin={movePin}
         />
