@@ -12,7 +12,7 @@ module.exports = {
     fontFamily: FONT_FAMILIES,
     colors: {
       transparent: 'transparent',
-      // ThemeProvider sets these variables from the palette in use.
+      // ThemeScope sets these variables from the palette in use.
       ...Object.fromEntries(Object.keys(PALETTES.light).map(role => [role, `var(--${role})`])),
     },
   },

@@ -10,6 +10,5 @@ export function roundTo(value: number, decimals: number): number {
 }
 
 export function interpolateLinear(from: number, to: number, fraction: number): number {
-  'worklet';
   return from + (to - from) * fraction;
 }

@@ -59,3 +59,8 @@ export function joinDetails(
 ): string {
   return details.filter(Boolean).join(separator);
 }
+
+/** "dawn, dusk or dark". Hermes has no `Intl.ListFormat`. */
+export function joinList(items: readonly string[], conjunction: 'and' | 'or'): string {
+  return joinDetails([items.slice(0, -1).join(', '), items.at(-1)], ` ${conjunction} `);
+}

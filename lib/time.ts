@@ -47,3 +47,14 @@ export function containsTime(interval: Interval, time: number): boolean {
 export function overlapsInterval(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;
 }
+
+/** Joins the intervals that touch or overlap. They must be in ascending order of `start`. */
+export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+  const mergedIntervals: Interval[] = [];
+  for (const { start, end } of intervals) {
+    const previous = mergedIntervals.at(-1);
+    if (previous && previous.end >= start) previous.end = Math.max(previous.end, end);
+    else mergedIntervals.push({ start, end });
+  }
+  return mergedIntervals;
+}

@@ -65,3 +65,5 @@ export const UNITS_BY_WIND_UNIT: Record<WindUnit, Unit> = {
 
 /** Tidal streams are given in knots in every unit system, as on charts. */
 export const FLOW_UNIT: Unit = { symbol: 'kn', scale: 1, decimals: 1 };
+
+export const WAVE_PERIOD_UNIT: Unit = { symbol: 's', scale: 1, decimals: 0 };

@@ -7,7 +7,7 @@ import { answerRequest } from '~/test/answerRequest';
 import { PIER } from '~/test/marks';
 import { serializeTables } from '~/test/serializeTables';
 
-export const PHONE_SIZE = { width: 390, height: 844 };
+const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
 const FRIDAY_EVENING = Date.parse('2027-01-08T22:10Z');

@@ -1,17 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Place } from '~/contract';
+import type { TimelineSession } from '~/features/planner';
 import type { UpgradeReason } from '~/features/plus';
 import type { EpochDay } from '~/lib/time';
 
 export interface TimelineParams {
   markId: string;
   /** A planned session to open at, in place of now. */
-  session?: {
-    day: EpochDay;
-    /** Epoch milliseconds, like each of `matchingHourStarts`. */
-    start: number;
-    matchingHourStarts: number[];
-  };
+  session?: TimelineSession;
 }
 
 export type MarksRoutes = {

@@ -1,10 +1,10 @@
-import { useSiteForecast } from '~/features/forecast';
+import { decodeCountry, useSiteForecast } from '~/features/forecast';
 import { useSelectedMark, type Mark } from '~/features/mark';
 import { Disclaimer, SettingsSection } from '~/features/settings';
 
 function MarkDisclaimer({ mark }: { mark: Mark }) {
-  const { sunMoon, tides } = useSiteForecast(mark, { dayCount: 1 }).replies;
-  return <Disclaimer country={(sunMoon ?? tides)?.zone.country} />;
+  const { replies } = useSiteForecast(mark, { dayCount: 1 });
+  return <Disclaimer country={decodeCountry(replies)} />;
 }
 
 export function DisclaimerSection() {

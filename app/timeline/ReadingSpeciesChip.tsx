@@ -1,10 +1,9 @@
-import { startOfMonth } from 'date-fns/startOfMonth';
 import { useStore } from 'zustand';
 import type { MarkDay } from '~/features/conditions';
 import type { Mark } from '~/features/mark';
 import { PrimeTimeChip } from '~/features/species';
 import { findNearestHour, type ReadingStore } from '~/features/timeline';
-import { fromCalendarDate, toCalendarDate } from '~/lib/format';
+import { getMonthStart } from '~/lib/format';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 
 export interface ReadingSpeciesChipProps {
@@ -17,9 +16,7 @@ export interface ReadingSpeciesChipProps {
 export function ReadingSpeciesChip({ mark, days, store }: ReadingSpeciesChipProps) {
   const navigation = useRootNavigation();
   // Seasons go by month, so a scroll re-renders the chip only when it crosses into another.
-  const day = useStore(store, state =>
-    fromCalendarDate(startOfMonth(toCalendarDate(findNearestHour(days, state.time).day.day))),
-  );
+  const day = useStore(store, state => getMonthStart(findNearestHour(days, state.time).day.day));
 
   function openCoverage() {
     navigation.navigate('Sections', {

@@ -4,3 +4,4 @@ export * from './components/PlannerSetup';
 export * from './components/PlanOverview';
 export { plannerPrefsTable } from './store/prefsStore';
 export * from './store/windowsTable';
+export type { TimelineSession } from './util/toTimelineSession';

@@ -2,6 +2,7 @@ import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { lightFormat } from 'date-fns/lightFormat';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { DAY_MS, MINUTE_MS, toEpochDay, type EpochDay, type Interval } from '../time';
 import { getOffsetMs, getPhoneOffsetMs, type TimeZone } from '../timeZone';
 
@@ -27,6 +28,10 @@ export function toCalendarDate(day: EpochDay): Date {
 
 export function fromCalendarDate(date: Date): EpochDay {
   return toEpochDay(date.getTime());
+}
+
+export function getMonthStart(day: EpochDay): EpochDay {
+  return fromCalendarDate(startOfMonth(toCalendarDate(day)));
 }
 
 export function formatDay(day: EpochDay, style: keyof typeof DATE_PATTERNS): string {

@@ -3,6 +3,7 @@ import {
   FLOW_UNIT,
   UNITS_BY_SYSTEM,
   UNITS_BY_WIND_UNIT,
+  WAVE_PERIOD_UNIT,
   type UnitSystem,
   type WindUnit,
 } from '../units';
@@ -49,6 +50,7 @@ export function createFormatter({ units, windUnit, uses24HourClock }: FormatterO
     weight: createQuantityFormat(system.weight),
     wind: createQuantityFormat(UNITS_BY_WIND_UNIT[windUnit]),
     flow: createQuantityFormat(FLOW_UNIT),
+    wavePeriod: createQuantityFormat(WAVE_PERIOD_UNIT),
     /** Indexed by hour of the day: "18" or "6p". */
     hourLabels: Array.from({ length: 24 }, (_, hour) =>
       formatMinuteOfDay(hour * 60, uses24HourClock ? 'HH' : 'haaaaa'),

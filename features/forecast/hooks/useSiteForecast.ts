@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useSetting } from '~/features/settings';
-import { useClockValue } from '~/hooks/useNow';
+import { useClockValue } from '~/hooks/useClockValue';
 import type { EpochDay } from '~/lib/time';
 import { getLocalDay } from '~/lib/timeZone';
 import { OFFLINE_DAY_COUNT } from '../model/endpoint';

@@ -1,4 +1,4 @@
-import { useClockValue } from '~/hooks/useNow';
+import { useClockValue } from '~/hooks/useClockValue';
 import { toEpochDay, type EpochDay } from '~/lib/time';
 
 export function useUtcToday(): EpochDay {

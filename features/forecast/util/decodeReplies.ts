@@ -1,4 +1,4 @@
-import type { FlowReply, HourForecast, SunMoonDay, TidesReply } from '~/contract';
+import type { FlowReply, HourForecast, SunMoonDay, TidesReply, Zone } from '~/contract';
 import type { HourFlow, SkyDay, TideTurn } from '~/features/conditions';
 import { sliceSorted } from '~/lib/sortedArray';
 import type { TideCurve } from '~/lib/tideCurve';
@@ -33,11 +33,18 @@ export function getEpochHour(time: number): number {
   return Math.floor(time / HOUR_MS);
 }
 
+function listZones({ sunMoon, tides, flow, forecast }: Partial<Replies>): Zone[] {
+  return [sunMoon, tides, flow, forecast].flatMap(reply => reply?.zone ?? []);
+}
+
+/** The site's ISO 3166-1 code, once any reply has arrived. */
+export function decodeCountry(replies: Partial<Replies>): string | undefined {
+  return listZones(replies)[0]?.country;
+}
+
 /** Merges the offsets of all the replies, which can cover different days. */
 export function decodeTimeZone(replies: Partial<Replies>): TimeZone | null {
-  const zones = [replies.sunMoon, replies.tides, replies.flow, replies.forecast].flatMap(
-    reply => reply?.zone ?? [],
-  );
+  const zones = listZones(replies);
   if (!zones[0]) return null;
   return createTimeZone({ name: zones[0].name, offsets: zones.flatMap(zone => zone.offsets) });
 }

@@ -1,6 +1,7 @@
 import { buildSiteConditions } from '~/features/forecast';
 import type { Mark } from '~/features/mark';
 import { HOUR_MS } from '~/lib/time';
+import { METRIC_FORMATTER } from '~/test/conditions';
 import { createTestWindow } from '~/test/fishingWindows';
 import { createTestMark, PIER } from '~/test/marks';
 import { createTestReplies, type TestReplyOptions } from '~/test/replies';
@@ -8,7 +9,7 @@ import { MAX_COMPARED_MARKS } from '../model/comparison';
 import { buildComparison, sortComparisons } from '../util/compareMarks';
 import { selectComparedMarks, sortMarksFrom } from '../util/selectComparedMarks';
 import { describeShoreWinds, describeWindDetail, findPeakWeather } from '../util/summarizeWeather';
-import { FIRST_DAY, formatter, getWave, toClockHours } from './support';
+import { FIRST_DAY, getWave, toClockHours } from './support';
 
 function createMarkNorthOfPier(index: number) {
   return createTestMark(`Mark ${index}`, PIER.lat + index / 100, PIER.lon);
@@ -92,7 +93,7 @@ describe('a wind that rises and veers from south to west at 08:00', () => {
 
   test('is summarised by its strongest hour and its strongest gust', () => {
     expect(findPeakWeather(hours, 'windMs')?.windMs).toBe(8);
-    expect(describeWindDetail(hours, formatter)).toBe('W, gusts 23');
+    expect(describeWindDetail(hours, METRIC_FORMATTER)).toBe('W, gusts 23');
   });
 
   test.each([

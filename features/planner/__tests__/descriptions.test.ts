@@ -1,4 +1,5 @@
 import { createTimeZone } from '~/lib/timeZone';
+import { METRIC_FORMATTER } from '~/test/conditions';
 import { createTestWindow, SATURDAY, SUNDAY, WEDNESDAY } from '~/test/fishingWindows';
 import { createTestPrefs } from '~/test/plans';
 import { LONDON_ZONE } from '~/test/replies';
@@ -6,7 +7,7 @@ import { describeMatch } from '../util/describeMatch';
 import { describeCriterion } from '../util/describePrefs';
 import { describeWindow } from '../util/describeWindow';
 import { toWish } from '../util/toWish';
-import { formatter, getTwiceDailyHeightM, planFirstDay, type Scenario } from './support';
+import { getTwiceDailyHeightM, planFirstDay, type Scenario } from './support';
 
 const MONDAY = 1;
 
@@ -15,7 +16,7 @@ test.each([
   ['Weekends all day', createTestWindow('00:00', '00:00', [SUNDAY, SATURDAY])],
   ['Wed, Sun 22:00–02:00', createTestWindow('22:00', '02:00', [SUNDAY, WEDNESDAY])],
 ])('a window reads "%s"', (expectedText, fishingWindow) => {
-  expect(describeWindow(fishingWindow, formatter, MONDAY)).toBe(expectedText);
+  expect(describeWindow(fishingWindow, METRIC_FORMATTER, MONDAY)).toBe(expectedText);
 });
 
 test.each([
@@ -33,7 +34,11 @@ describe('a match', () => {
   function describeFirstDay(scenario: Scenario) {
     const match = planFirstDay({ getHeightM: getTwiceDailyHeightM, ...scenario });
     const wish = toWish(createTestPrefs(scenario.prefs));
-    const text = describeMatch(match, { wish, zone: createTimeZone(LONDON_ZONE), formatter });
+    const text = describeMatch(match, {
+      wish,
+      zone: createTimeZone(LONDON_ZONE),
+      formatter: METRIC_FORMATTER,
+    });
     return text.replace(/\s/g, ' ');
   }
 

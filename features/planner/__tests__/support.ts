@@ -1,6 +1,5 @@
 import type { MarkHour } from '~/features/conditions';
 import type { Replies, Site } from '~/features/forecast';
-import { createFormatter } from '~/lib/format';
 import { HOUR_MS, parseIsoDate } from '~/lib/time';
 import { createTestWindow } from '~/test/fishingWindows';
 import { buildTestWindowDays, createTestPrefs } from '~/test/plans';
@@ -10,14 +9,8 @@ import type { PlannerPrefs } from '../model/plannerPrefs';
 import { buildPlan } from '../util/buildPlan';
 
 /** A Saturday. */
-export const FIRST_DATE = '2027-01-09';
+const FIRST_DATE = '2027-01-09';
 export const FIRST_DAY = parseIsoDate(FIRST_DATE);
-
-export const formatter = createFormatter({
-  units: 'metric',
-  windUnit: 'kn',
-  uses24HourClock: true,
-});
 
 export interface Scenario extends Partial<Omit<TestReplyOptions, 'firstDay'>> {
   date?: string;

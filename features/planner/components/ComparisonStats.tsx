@@ -57,7 +57,7 @@ export function ComparisonStats({
       <Stat
         label='Swell'
         value={formatter.height.format(findPeakWeather(hours, 'swellM')?.swellM)}
-        detail={describeSwellDetail(hours)}
+        detail={describeSwellDetail(hours, formatter)}
         className={statClasses}
       />
     </View>

@@ -3,12 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Heading, IconButton, Text } from '~/components/ui';
-import { formatDay } from '~/lib/format';
+import { formatDay, getMonthStart } from '~/lib/format';
 import { clamp } from '~/lib/math';
 import type { EpochDay } from '~/lib/time';
 import { useFirstWeekday } from '../hooks/useFirstWeekday';
 import type { DaySpan } from '../model/trip';
-import { addMonthsToDay, getMonthStart, listMonthWeeks, listWeekdays } from '../util/calendar';
+import { addMonthsToDay, listMonthWeeks, listWeekdays } from '../util/calendar';
 import { formatWeekday } from '../util/describeWindow';
 
 export interface MonthCalendarProps {

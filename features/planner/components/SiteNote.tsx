@@ -2,7 +2,7 @@ import { Text } from '~/components/ui';
 import type { TidesReply } from '~/contract';
 import { describeTideSource, type Site } from '~/features/forecast';
 import { useFormatter } from '~/features/settings';
-import { useClockValue } from '~/hooks/useNow';
+import { useClockValue } from '~/hooks/useClockValue';
 import { describeForeignTimeZone } from '~/lib/format';
 import { joinDetails } from '~/lib/text';
 import type { TimeZone } from '~/lib/timeZone';

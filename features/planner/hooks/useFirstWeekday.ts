@@ -1,4 +1,4 @@
-import { useClockValue } from '~/hooks/useNow';
+import { useClockValue } from '~/hooks/useClockValue';
 import { useServices } from '~/hooks/useServices';
 
 /** Read on each tick, since the phone's setting can change while the app is in the background. */

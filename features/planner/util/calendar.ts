@@ -1,6 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import { fromCalendarDate, toCalendarDate } from '~/lib/format';
 import { DAYS_PER_WEEK, listDays, type EpochDay } from '~/lib/time';
 import { ALL_WEEKDAYS } from '../model/fishingWindow';
@@ -21,10 +20,6 @@ export function addMonthsToDay(day: EpochDay, monthCount: number): EpochDay {
 
 export function containsDay({ firstDay, lastDay }: DaySpan, day: EpochDay): boolean {
   return day >= firstDay && day <= lastDay;
-}
-
-export function getMonthStart(day: EpochDay): EpochDay {
-  return fromCalendarDate(startOfMonth(toCalendarDate(day)));
 }
 
 /** A month as rows of seven cells. A cell outside the month is `null`. */

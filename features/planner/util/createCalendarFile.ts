@@ -1,9 +1,8 @@
 import ICAL from 'ical.js';
 import type { Mark } from '~/features/mark';
-import { toIsoDate } from '~/lib/time';
+import { mergeIntervals, toIsoDate } from '~/lib/time';
 import type { OutgoingFile } from '~/services/files';
 import type { PlannerDay } from '../model/plannerDay';
-import { mergeAdjacentHours } from './mergeAdjacentHours';
 
 /** RFC 5545 forbids these in text, and ical.js escapes only the line feed. */
 const CONTROL_CHARACTERS = /\p{Cc}+/gu;
@@ -27,7 +26,7 @@ export function createCalendarFile(options: CalendarFileOptions): OutgoingFile {
   calendar.addPropertyWithValue('version', '2.0');
   calendar.addPropertyWithValue('prodid', '-//Youngflood//Planner//EN');
 
-  for (const { start, end } of mergeAdjacentHours(match.matchingHours)) {
+  for (const { start, end } of mergeIntervals(match.matchingHours)) {
     const event = new ICAL.Component('vevent');
     // A stable UID lets a calendar recognise a match that is added twice.
     event.addPropertyWithValue('uid', `youngflood-${mark.id}-${start}`);

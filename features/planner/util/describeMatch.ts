@@ -1,9 +1,9 @@
 import { joinDetails } from '~/lib/text';
+import { mergeIntervals } from '~/lib/time';
 import { getMinuteOfDay } from '~/lib/timeZone';
 import type { PlannerDay } from '../model/plannerDay';
 import { describeNearestTurns, describeSizeOfHours, type DescriptionContext } from './describeTide';
 import { describeClockRange } from './describeWindow';
-import { mergeAdjacentHours } from './mergeAdjacentHours';
 
 /** "15:00–19:00 · HW 19:34 · Springs". */
 export function describeMatch(
@@ -11,7 +11,7 @@ export function describeMatch(
   context: DescriptionContext,
 ): string {
   const { zone, formatter } = context;
-  const times = mergeAdjacentHours(matchingHours).map(({ start, end }) =>
+  const times = mergeIntervals(matchingHours).map(({ start, end }) =>
     describeClockRange(
       { start: getMinuteOfDay(zone, start), end: getMinuteOfDay(zone, end) },
       formatter,

@@ -1,3 +1,4 @@
+import { joinList } from '~/lib/text';
 import {
   CRITERIA,
   CRITERION_LABELS,
@@ -7,12 +8,6 @@ import {
 import type { Plan } from './buildPlan';
 import { describeCriterion } from './describePrefs';
 import type { Relaxation } from './listRelaxations';
-
-function joinWithAnd(items: readonly string[]): string {
-  return items.length < 3
-    ? items.join(' and ')
-    : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
-}
 
 /** The criteria that some relaxation switches off. */
 export function listCauses({ relaxations }: Plan): Criterion[] {
@@ -27,11 +22,11 @@ export function describeCause(plan: Plan, prefs: PlannerPrefs): string {
   const verb = causes.length === 1 ? 'rules out' : 'together rule out';
   const extent = plan.matchCount === 0 ? 'every day' : 'most days';
   const qualifier = plan.knownDayCount < plan.days.length ? ' with data' : '';
-  return `${joinWithAnd(causes)} ${verb} ${extent}${qualifier}`;
+  return `${joinList(causes, 'and')} ${verb} ${extent}${qualifier}`;
 }
 
 /** "any light", or "any tide and light". */
 export function describeRelaxation({ criteria }: Relaxation): string {
   const names = criteria.map(criterion => CRITERION_LABELS[criterion].toLowerCase());
-  return `any ${joinWithAnd(names)}`;
+  return `any ${joinList(names, 'and')}`;
 }

@@ -9,9 +9,8 @@ import {
 } from '~/features/conditions';
 import type { Formatter } from '~/lib/format';
 import { NO_BREAK_SPACE } from '~/lib/text';
-import { overlapsInterval, type Interval } from '~/lib/time';
+import { mergeIntervals, overlapsInterval, type Interval } from '~/lib/time';
 import type { TimeZone } from '~/lib/timeZone';
-import { mergeAdjacentHours } from './mergeAdjacentHours';
 
 export interface DescriptionContext {
   wish: Wish;
@@ -30,7 +29,7 @@ function listNearestTurns(hours: readonly MarkHour[], { tide }: Wish): TideTurn[
   const candidates = nearbyTurns.filter(
     turn => tide?.kind !== 'aroundTurn' || turn.type === tide.turnType,
   );
-  const turns = mergeAdjacentHours(hours).flatMap(run => {
+  const turns = mergeIntervals(hours).flatMap(run => {
     const minGapMs = Math.min(...candidates.map(turn => getGapMs(run, turn)));
     return candidates.filter(turn => getGapMs(run, turn) === minGapMs);
   });

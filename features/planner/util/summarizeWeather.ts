@@ -39,9 +39,9 @@ export function describeWindDetail(hours: readonly MarkHour[], { wind }: Formatt
 }
 
 /** "8 s from SW": the period and direction of the highest swell. */
-export function describeSwellDetail(hours: readonly MarkHour[]): string {
+export function describeSwellDetail(hours: readonly MarkHour[], { wavePeriod }: Formatter): string {
   const { swellPeriodS = null, swellDirDeg = null } = findPeakWeather(hours, 'swellM') ?? {};
-  const period = swellPeriodS !== null && `${Math.round(swellPeriodS)} s`;
+  const period = swellPeriodS !== null && wavePeriod.format(swellPeriodS);
   const direction = swellDirDeg !== null && `from ${toCompassPoint(swellDirDeg)}`;
   return joinDetails([period, direction], ' ');
 }

@@ -3,7 +3,7 @@ import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { View } from 'react-native';
 import { Banner, Button, Card, Heading, Icon, Text } from '~/components/ui';
 import { useFormatter, useSetting } from '~/features/settings';
-import { useClockValue } from '~/hooks/useNow';
+import { useClockValue } from '~/hooks/useClockValue';
 import { useServices } from '~/hooks/useServices';
 import { refreshSubscription } from '../api/subscription';
 import { useFutureTime } from '../hooks/useFutureTime';

@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { Banner } from '~/components/ui';
 import { useFormatter, useSetting } from '~/features/settings';
-import { useClockValue } from '~/hooks/useNow';
+import { useClockValue } from '~/hooks/useClockValue';
 import { useManageSubscription } from '../hooks/useManageSubscription';
 import { useTrialEnd } from '../hooks/useTrialEnd';
 import { TRIAL_WARNING_MS } from '../model/trialReminders';

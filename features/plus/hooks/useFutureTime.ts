@@ -1,4 +1,4 @@
-import { useClockValue } from '~/hooks/useNow';
+import { useClockValue } from '~/hooks/useClockValue';
 
 /** `time` until it passes, and `null` from then on. */
 export function useFutureTime(time: number | null): number | null {

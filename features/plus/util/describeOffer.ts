@@ -1,3 +1,4 @@
+import { formatCount } from '~/lib/text';
 import { DAYS_PER_WEEK } from '~/lib/time';
 import type { BillingPeriod, PlusOffer } from '~/services/billing';
 
@@ -8,7 +9,7 @@ function convertWeeksToDays(period: BillingPeriod): BillingPeriod {
 
 /** "7 days", "1 month". */
 function formatPeriod({ unit, count }: BillingPeriod): string {
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
+  return formatCount(count, unit);
 }
 
 /** The wording that both stores require beside a purchase button. */

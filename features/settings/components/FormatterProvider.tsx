@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { useClockValue } from '~/hooks/useNow';
+import { useClockValue } from '~/hooks/useClockValue';
 import { useServices } from '~/hooks/useServices';
 import { createFormatter } from '~/lib/format';
 import { FormatterContext } from '../hooks/useFormatter';

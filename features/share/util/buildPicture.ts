@@ -1,11 +1,10 @@
 import { describeTideSize } from '~/features/conditions';
-import type { SiteConditions } from '~/features/forecast';
+import { overlapsForecast, type SiteConditions } from '~/features/forecast';
 import {
   buildScene,
   createLayout,
   GUTTER_WIDTH,
   listDataRows,
-  reachesForecast,
   type Scene,
   type Shape,
   type TextStyle,
@@ -55,7 +54,7 @@ export function buildPicture(input: PictureInput, options: PictureOptions): Shar
     scene: buildScene({
       conditions: { ...conditions, days: [day] },
       layout: createLayout(
-        listDataRows(reachesForecast([day], today), conditions.hasFlow),
+        listDataRows(overlapsForecast([day], today), conditions.hasFlow),
         MIN_BAND_HEIGHT,
       ),
       tideScaleStart: conditions.days[0]?.start,

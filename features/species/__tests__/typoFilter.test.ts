@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { isWithinOneEdit } from '~/lib/text';
-import { createSearchKey, createTypoFilter } from '../util/matchName';
+import { createSearchKey } from '../util/matchName';
+import { createTypoFilter } from '../util/matchTypo';
 
 // A small alphabet makes near misses common, and the last two are special in a pattern.
 const character = fc.constantFrom('a', '[', '\\');

@@ -1,13 +1,7 @@
 import { MAX_SEARCH_LENGTH } from '~/contract';
 import type { Species } from '../model/species';
-import {
-  createSearchKey,
-  createTypoFilter,
-  MATCH_RANKS,
-  rankLiteralMatch,
-  rankTypoMatch,
-  type SearchKey,
-} from '../util/matchName';
+import { createSearchKey, MATCH_RANKS, rankLiteralMatch, type SearchKey } from '../util/matchName';
+import { createTypoFilter, rankTypoMatch } from '../util/matchTypo';
 import { loadSearchIndex, type SearchEntry } from './searchIndex';
 
 export interface SpeciesMatch {

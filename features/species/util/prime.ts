@@ -1,4 +1,5 @@
-import { TIDE_STATE_LABELS, type Light, type TideWish, type Wish } from '~/features/conditions';
+import { TIDE_STATE_LABELS, type TideWish, type Wish } from '~/features/conditions';
+import { joinList } from '~/lib/text';
 import type { Prime, PrimeTide } from '../model/prime';
 import { capitalizeName } from './names';
 
@@ -23,14 +24,9 @@ export function toWish({ tide, light }: Prime): Wish {
   return { tide: tide && TIDE_WISHES[tide], lights: light };
 }
 
-/** "dawn, dusk or dark". */
-function formatLights(lights: readonly Light[]): string {
-  return lights.join(', ').replace(/, (\w+)$/, ' or $1');
-}
-
 /** A headline, and the rest if there is more: `['Flood', 'dawn or dusk']`, `['Dark']`. */
 export function describePrime({ tide, light }: Prime): string[] {
-  const lightText = formatLights(light ?? []);
+  const lightText = joinList(light ?? [], 'or');
   if (!tide) return [capitalizeName(lightText)];
   return light ? [TIDE_LABELS[tide], lightText] : [TIDE_LABELS[tide]];
 }

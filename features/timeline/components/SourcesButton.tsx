@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ActionPressable, Heading, Sheet, Text } from '~/components/ui';
-import { CreditList, listCredits, type Replies } from '~/features/forecast';
+import { CreditList, decodeCountry, listCredits, type Replies } from '~/features/forecast';
 import { Disclaimer } from '~/features/settings';
 import { useNow } from '~/hooks/useNow';
 import { formatAge } from '~/lib/format';
@@ -10,7 +10,7 @@ import { joinDetails } from '~/lib/text';
 export function SourcesButton({ replies }: { replies: Partial<Replies> }) {
   const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
-  const { forecast, tides, sunMoon } = replies;
+  const { forecast } = replies;
   const provenance = forecast && [
     `Updated ${formatAge(Date.parse(forecast.fetchedAt), now)}`,
     forecast.credits[0]?.text,
@@ -32,7 +32,7 @@ export function SourcesButton({ replies }: { replies: Partial<Replies> }) {
       </ActionPressable>
       {isOpen && (
         <Sheet title='Before you go' onClose={() => setIsOpen(false)}>
-          <Disclaimer country={(tides ?? sunMoon ?? forecast)?.zone.country} />
+          <Disclaimer country={decodeCountry(replies)} />
           <Heading level={3}>Sources</Heading>
           <CreditList credits={listCredits(replies)} />
         </Sheet>

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Text } from '~/components/ui';
-import type { SiteConditions, SiteForecast } from '~/features/forecast';
+import { overlapsForecast, type SiteConditions, type SiteForecast } from '~/features/forecast';
 import type { Mark } from '~/features/mark';
 import { TIER_LIMITS, useTierLimits } from '~/features/plus';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import type { EpochDay } from '~/lib/time';
 import type { Highlight } from '../model/scene';
 import type { ReadingStore } from '../store/readingStore';
-import { reachesForecast } from '../util/createLayout';
 import { DayPicker } from './DayPicker';
 import { MoreDaysButton } from './MoreDaysButton';
 import { ReadoutCard } from './ReadoutCard';
@@ -51,7 +50,7 @@ export function Timeline({
   const width = size?.width ?? windowWidth;
   const lockedDayCount = TIER_LIMITS.plus.forecastDays - useTierLimits().forecastDays;
   const hasLockedDays = lockedDayCount > 0;
-  const isWithinForecast = reachesForecast(conditions.days, today);
+  const isWithinForecast = overlapsForecast(conditions.days, today);
 
   return (
     <ScrollView contentContainerClassName='grow gap-2' onLayout={handleLayout}>

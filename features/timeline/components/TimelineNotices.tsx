@@ -9,7 +9,8 @@ import {
 } from '~/features/forecast';
 import { editMark, type Mark } from '~/features/mark';
 import { useFormatter } from '~/features/settings';
-import { useClockValue, useNow } from '~/hooks/useNow';
+import { useClockValue } from '~/hooks/useClockValue';
+import { useNow } from '~/hooks/useNow';
 import { describeForeignTimeZone, formatDay } from '~/lib/format';
 import { getLocalDay } from '~/lib/timeZone';
 import { getDaysInterval } from '../util/findHour';

@@ -9,11 +9,12 @@ const PLANNED_DAY_COUNT = 3;
 export function useTimelineForecast(site: Site, plannedDay?: EpochDay): SiteForecast {
   const { forecastDays, hasPlanner } = useTierLimits();
   // The site's own date is not known yet, and can be a day behind UTC's.
-  const endOfReach = useUtcToday() - 1 + forecastDays;
-  const isBeyondReach = hasPlanner && plannedDay !== undefined && plannedDay + 1 >= endOfReach;
+  const forecastEndDay = useUtcToday() - 1 + forecastDays;
+  const isBeyondForecast =
+    hasPlanner && plannedDay !== undefined && plannedDay + 1 >= forecastEndDay;
   return useSiteForecast(
     site,
-    isBeyondReach
+    isBeyondForecast
       ? { firstDay: plannedDay, dayCount: PLANNED_DAY_COUNT }
       : { dayCount: forecastDays, keepsOffline: true },
   );

@@ -1,6 +1,3 @@
-import { MAX_FORECAST_DAYS } from '~/contract';
-import type { MarkDay } from '~/features/conditions';
-import type { EpochDay } from '~/lib/time';
 import {
   MIN_SKY_HEIGHT,
   ROW_HEIGHTS,
@@ -8,10 +5,6 @@ import {
   type DataRowName,
   type Layout,
 } from '../model/layout';
-
-export function reachesForecast(days: readonly MarkDay[], today: EpochDay): boolean {
-  return days.some(({ day }) => day < today + MAX_FORECAST_DAYS);
-}
 
 /** Within the forecast a missing value is a dash; beyond it, only the sky and tide are drawn. */
 export function listDataRows(isWithinForecast: boolean, hasFlow: boolean): DataRowName[] {

@@ -89,7 +89,7 @@ export function describeSwell({ formatter, hour: { weather, comfort } }: HourCon
       value: MISSING_VALUE,
       detail: comfort ? 'rated on wind' : 'no forecast',
     };
-  const period = swellPeriodS === null ? MISSING_VALUE : `${Math.round(swellPeriodS)} s`;
+  const period = formatter.wavePeriod.format(swellPeriodS);
   return {
     label: 'Swell',
     value: formatter.height.format(swellM),

@@ -1,5 +1,5 @@
 import type { SkyDay } from '~/features/conditions';
-import type { Interval } from '~/lib/time';
+import { mergeIntervals, type Interval } from '~/lib/time';
 import { getDayInterval, type TimeZone } from '~/lib/timeZone';
 
 /** The parts of one day in which the moon is up: none, one or two. */
@@ -15,13 +15,5 @@ function listTimesUp({ moonrise, moonset, isMoonUpAtStart }: SkyDay, day: Interv
 
 /** Each stay of the moon above the horizon, unbroken across midnights. */
 export function listMoonPasses(skyDays: readonly SkyDay[], zone: TimeZone): Interval[] {
-  const passes: Interval[] = [];
-  for (const sky of skyDays) {
-    for (const interval of listTimesUp(sky, getDayInterval(zone, sky.day))) {
-      const lastPass = passes.at(-1);
-      if (lastPass && lastPass.end >= interval.start) lastPass.end = interval.end;
-      else passes.push(interval);
-    }
-  }
-  return passes;
+  return mergeIntervals(skyDays.flatMap(sky => listTimesUp(sky, getDayInterval(zone, sky.day))));
 }

@@ -1,6 +1,6 @@
 import { Text } from '~/components/ui';
 import type { SiteConditions } from '~/features/forecast';
-import { useClockValue } from '~/hooks/useNow';
+import { useClockValue } from '~/hooks/useClockValue';
 import { describeForeignTimeZone } from '~/lib/format';
 
 export function MarkClockNote({ conditions: { zone, days } }: { conditions: SiteConditions }) {

@@ -2,18 +2,20 @@ import Fish from 'lucide-react-native/icons/fish';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Text } from '~/components/ui';
+import { findArea } from '~/features/coverage';
 import type { Position } from '~/lib/geo';
 import type { EpochDay } from '~/lib/time';
-import type { PrimeStatus } from '../../api/getPrimeStatus';
-import { useTargetSpecies } from '../../hooks/usePrimeTime';
+import { getPrimeStatus, type PrimeStatus } from '../../api/getPrimeStatus';
+import { useTargetSpecies } from '../../hooks/useTargetSpecies';
 import { NO_PRIME_TIME_MESSAGE } from '../../model/labels';
+import { getMonthOfDay } from '../../util/getMonth';
 import { describePrime } from '../../util/prime';
 import { SpeciesPickerSheet } from './SpeciesPickerSheet';
 
 export interface PrimeTimeChipProps {
   position: Position;
-  /** The day being read; `null` until the mark's time zone is known. */
-  day: EpochDay | null;
+  /** Any day of the month being read. */
+  day: EpochDay;
   onOpenCoverage: () => void;
 }
 
@@ -32,7 +34,9 @@ function describeStatus(status: PrimeStatus): string {
 
 /** Names the picked species, opens the picker, and says which hours are marked or why none are. */
 export function PrimeTimeChip({ position, day, onOpenCoverage }: PrimeTimeChipProps) {
-  const { species, status } = useTargetSpecies(position, day);
+  const species = useTargetSpecies();
+  const month = getMonthOfDay(day);
+  const status = species && getPrimeStatus(species, findArea(position), month);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <View className='shrink flex-row flex-wrap items-center gap-x-2 gap-y-1'>
@@ -54,7 +58,7 @@ export function PrimeTimeChip({ position, day, onOpenCoverage }: PrimeTimeChipPr
       {isPickerOpen && (
         <SpeciesPickerSheet
           position={position}
-          day={day}
+          month={month}
           selectedId={species?.id ?? null}
           onOpenCoverage={onOpenCoverage}
           onClose={() => setIsPickerOpen(false)}

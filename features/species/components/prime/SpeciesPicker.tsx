@@ -1,32 +1,28 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { Area } from '~/features/coverage';
-import { useNow } from '~/hooks/useNow';
-import type { EpochDay } from '~/lib/time';
 import { listPickerSections } from '../../api/listSections';
 import { useStarredIds } from '../../hooks/useStarredIds';
-import { getMonthInArea, getMonthOfDay } from '../../util/getMonth';
+import type { Month } from '../../model/season';
 import { NoMatchState } from '../NoMatchState';
 import { SpeciesList } from '../SpeciesList';
 import { SpeciesSearchBox } from '../SpeciesSearchBox';
 
 interface SpeciesPickerProps {
   area: Area;
-  day: EpochDay | null;
+  month: Month;
   selectedId: string | null;
   onSelect: (speciesId: string) => void;
 }
 
-export function SpeciesPicker({ area, day, selectedId, onSelect }: SpeciesPickerProps) {
+export function SpeciesPicker({ area, month, selectedId, onSelect }: SpeciesPickerProps) {
   const [query, setQuery] = useState('');
   const listedQuery = useDeferredValue(query);
   const starredIds = useStarredIds();
-  const now = useNow();
-  const context = useMemo(() => {
-    const month = day === null ? getMonthInArea(area, now) : getMonthOfDay(day);
-    return { area, month, starredIds };
-  }, [area, day, now, starredIds]);
-  const sections = useMemo(() => listPickerSections(listedQuery, context), [listedQuery, context]);
+  const sections = useMemo(
+    () => listPickerSections(listedQuery, { area, month, starredIds }),
+    [listedQuery, area, month, starredIds],
+  );
 
   return (
     // A constant height keeps the search box still while the results change.

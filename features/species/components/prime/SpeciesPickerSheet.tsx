@@ -2,13 +2,13 @@ import { useCallback, useMemo } from 'react';
 import { Button, Sheet, showSaveError } from '~/components/ui';
 import { findArea, NotCoveredState } from '~/features/coverage';
 import type { Position } from '~/lib/geo';
-import type { EpochDay } from '~/lib/time';
+import type { Month } from '../../model/season';
 import { setTargetSpecies } from '../../store/targetSpeciesStore';
 import { SpeciesPicker } from './SpeciesPicker';
 
 interface SpeciesPickerSheetProps {
   position: Position;
-  day: EpochDay | null;
+  month: Month;
   selectedId: string | null;
   onOpenCoverage: () => void;
   onClose: () => void;
@@ -16,7 +16,7 @@ interface SpeciesPickerSheetProps {
 
 export function SpeciesPickerSheet({
   position,
-  day,
+  month,
   selectedId,
   onOpenCoverage,
   onClose,
@@ -48,7 +48,7 @@ export function SpeciesPickerSheet({
       hasOwnScroll={area !== null}
     >
       {area ? (
-        <SpeciesPicker area={area} day={day} selectedId={selectedId} onSelect={pickSpecies} />
+        <SpeciesPicker area={area} month={month} selectedId={selectedId} onSelect={pickSpecies} />
       ) : (
         <NotCoveredState onOpenCoverage={openCoverage} />
       )}

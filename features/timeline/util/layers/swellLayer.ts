@@ -1,4 +1,3 @@
-import { MISSING_VALUE } from '~/lib/format';
 import type { Row } from '../../model/layout';
 import type { LayerContext } from '../../model/scene';
 import type { Shape, TextStyle } from '../../model/shape';
@@ -9,7 +8,7 @@ const WHOLE_NUMBER_THRESHOLD = 9.95;
 
 /** The sea's height, over its period in seconds. */
 export function buildSwellLayer(context: LayerContext, row: Row): Shape[] {
-  const { height } = context.formatter;
+  const { height, wavePeriod } = context.formatter;
   const heightStyle: TextStyle = {
     size: 12,
     weight: 'semibold',
@@ -25,9 +24,8 @@ export function buildSwellLayer(context: LayerContext, row: Row): Shape[] {
       const decimals = height.convert(weather?.swellM ?? 0) < WHOLE_NUMBER_THRESHOLD ? 1 : 0;
       return height.formatNumber(weather?.swellM, decimals);
     }),
-    ...createHourLabels(context, row.top + 27, periodStyle, ({ weather }) => {
-      const periodS = weather?.swellPeriodS ?? null;
-      return periodS === null ? MISSING_VALUE : `${Math.round(periodS)}s`;
-    }),
+    ...createHourLabels(context, row.top + 27, periodStyle, ({ weather }) =>
+      wavePeriod.format(weather?.swellPeriodS),
+    ),
   ];
 }
