@@ -1,7 +1,7 @@
 import { createGpxDocument, createWaypointXml } from '~/test/gpx';
 import { createMarkLibrary } from '~/test/markLibrary';
 import { GOLDEN_GATE, PIER, SYDNEY_HEADS } from '~/test/marks';
-import { expectNoAxeViolations } from './support/accessibility';
+import { expectAccessibleScreen } from './support/accessibility';
 import { getButton, openApp } from './support/app';
 import { VIEWPORTS } from './support/browser';
 import { downloadSharedFile } from './support/download';
@@ -99,15 +99,16 @@ test('the tablet’s sidebar lists marks on their own clocks, and opens one', as
   await expect(page.getByRole('heading', { name: 'Sydney Heads' })).toBeVisible();
 });
 
-test('the screens and sheets of Marks have no accessibility violations', async ({ page }) => {
+test('the screens and sheets of Marks are accessible on a small phone', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.smallPhone);
   async function auditAfterPressing(...names: (string | RegExp)[]) {
     for (const name of names) await getButton(page, name).click();
-    await expectNoAxeViolations(page);
+    await expectAccessibleScreen(page);
   }
 
   await openApp(page, { tables: { marks: [PIER] } });
   await expect(page.getByText('Sample weather')).toBeVisible();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   await auditAfterPressing('Options for Pier');
   await auditAfterPressing('Remove');
   await auditAfterPressing('Cancel', 'Add mark', 'Save');
@@ -118,5 +119,5 @@ test('the screens and sheets of Marks have no accessibility violations', async (
   await getButton(page, 'Sort and more').click();
   await pickGpxFile(page, FIVE_VALID_AND_ONE_INVALID);
   await expect(getButton(page, 'Import')).toBeVisible();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
 });

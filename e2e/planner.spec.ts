@@ -1,6 +1,7 @@
 import { createTestMark } from '~/test/marks';
-import { expectNoAxeViolations } from './support/accessibility';
+import { expectAccessibleScreen } from './support/accessibility';
 import { getButton, setDevChoice } from './support/app';
+import { VIEWPORTS } from './support/browser';
 import { downloadSharedFile } from './support/download';
 import { getMatches, listBadgedDays, openPlanner } from './support/planner';
 import { expect, test } from './support/test';
@@ -105,29 +106,30 @@ test('with no mark the planner leads to Add mark', async ({ page }) => {
 test('on the free tier the planner is locked, and leads to Upgrade', async ({ page }) => {
   await openPlanner(page, { tier: 'free' });
   await expect(page.getByRole('heading', { name: 'The planner is part of Plus' })).toBeVisible();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   await getButton(page, 'Upgrade to Plus').click();
   await expect(getButton(page, /^Restore/)).toBeVisible();
 });
 
-test('the planner, Compare marks and their sheets have no accessibility violations', async ({
+test('the planner, Compare marks and their sheets are accessible on a small phone', async ({
   page,
 }) => {
+  await page.setViewportSize(VIEWPORTS.smallPhone);
   async function checkSheet(buttonName: RegExp) {
     await getButton(page, buttonName).click();
-    await expectNoAxeViolations(page);
+    await expectAccessibleScreen(page);
     await getButton(page, 'Close').click();
   }
 
   await openPlanner(page, { windows: [], prefs: { tideMode: 'aroundHW', showMoon: true } });
   await getButton(page, 'Weekday evenings').click();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   await getButton(page, 'Save window').click();
   await expect(getMatches(page)).toHaveCount(10);
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   for (const name of [/^Fishing window:/, /^Tide:/, /^Trip dates:/]) await checkSheet(name);
 
   await getButton(page, 'Compare marks').click();
   for (const name of [/^Choose a day:/, /^Choose marks:/]) await checkSheet(name);
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
 });

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { GOLDEN_GATE } from '~/test/marks';
-import { expectNoAxeViolations } from './support/accessibility';
+import { expectAccessibleScreen } from './support/accessibility';
 import { getButton, openApp, openSection, type AppOptions } from './support/app';
+import { VIEWPORTS } from './support/browser';
 import { downloadSharedFile } from './support/download';
 import { expect, isolatedTest, test } from './support/test';
 
@@ -57,19 +58,20 @@ test('Settings exports GPX', async ({ page }) => {
   expect(await readSharedText(page, /^Export GPX/)).toContain('<name>Golden Gate</name>');
 });
 
-test('Settings, its sheets and Upgrade have no accessibility violations', async ({ page }) => {
+test('Settings, its sheets and Upgrade are accessible on a small phone', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.smallPhone);
   await openSettings(page, { tables: { marks: [GOLDEN_GATE] } });
   await expect(page.getByRole('navigation')).toBeHidden();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   for (const name of ['Data credits', 'Privacy', 'Terms of use']) {
     await getButton(page, name).click();
     await expect(page.getByRole('heading', { name })).toBeVisible();
-    await expectNoAxeViolations(page);
+    await expectAccessibleScreen(page);
     await getButton(page, 'Close').click();
   }
   await getButton(page, 'Upgrade to Plus').click();
   await expect(getButton(page, 'Start 7-day free trial')).toBeVisible();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
 });
 
 test.describe('on a phone set to the United States', () => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createTestMark, PIER, SYDNEY_HEADS } from '~/test/marks';
-import { expectNoAxeViolations } from './support/accessibility';
+import { expectAccessibleScreen } from './support/accessibility';
 import { getButton, openApp, openSection, type AppOptions } from './support/app';
 import { VIEWPORTS } from './support/browser';
 import { expect, test } from './support/test';
@@ -112,7 +112,7 @@ test('the timeline says what prime time is, or why there is none', async ({ page
   await openApp(page, { tables: { marks: [PIER] } });
   await page.getByRole('main').getByRole('button', { name: /^Pier/ }).click();
   await getButton(page, 'Pick a species').click();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   await openSpecies(page, 'European sea bass');
   await expect(page.getByText('Prime time: flood, dawn or dusk')).toBeVisible();
 
@@ -125,18 +125,19 @@ test('the timeline says what prime time is, or why there is none', async ({ page
   await expect(page.getByText('No prime time recorded here')).toBeVisible();
 });
 
-test("the guide's screens and sheets have no accessibility violations", async ({ page }) => {
+test("the guide's screens and sheets are accessible on a small phone", async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.smallPhone);
   await openGuide(page, { tier: 'plus', tables: { marks: [PIER], stars: THREE_STARS } });
   await getHeading(page, 'At their best').waitFor();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   await getButton(page, 'Month: January').click();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   await getButton(page, 'Close').click();
   await getButton(page, /^Bristol Channel/).click();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   await getButton(page, 'Back').click();
   await openSpecies(page, 'Spurdog');
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   await getButton(page, /^All \d+ areas/).click();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
 });

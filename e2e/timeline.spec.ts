@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { flowReplySchema } from '~/contract';
 import { createTestMark, GOLDEN_GATE, PIER, SYDNEY_HEADS } from '~/test/marks';
-import { expectNoAxeViolations } from './support/accessibility';
+import { expectAccessibleScreen } from './support/accessibility';
 import { getButton, openApp, openSection } from './support/app';
+import { VIEWPORTS } from './support/browser';
 import { expect, test } from './support/test';
 import {
   getDayChips,
@@ -129,18 +130,21 @@ test('a station over 200 km away is named, and used only on request', async ({ p
   await expect(getReadout(page)).toContainText(/Tide (rising|falling)/);
 });
 
-test('the timeline, its sheets and full screen pass axe', async ({ page }) => {
+test('the timeline, its sheets and full screen are accessible on a small phone', async ({
+  page,
+}) => {
+  await page.setViewportSize(VIEWPORTS.smallPhone);
   await openTimeline(page, GOLDEN_GATE, { weather: 'calm' });
   await expect(getReadout(page)).toContainText('Settled');
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   for (const name of [/^Tides:/, /^Settled/, 'Tide table', 'Legend', /Marine forecast/]) {
     await getButton(page, name).click();
-    await expectNoAxeViolations(page);
+    await expectAccessibleScreen(page);
     await getButton(page, 'Close').click();
   }
   await getButton(page, 'Full screen').click();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
   await getButton(page, 'Share').click();
   await expect(page.getByRole('img', { name: /^Preview/ })).toBeVisible();
-  await expectNoAxeViolations(page);
+  await expectAccessibleScreen(page);
 });

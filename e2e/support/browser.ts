@@ -29,7 +29,6 @@ export const CHROMIUM_OPTIONS: LaunchOptions = {
 export const VIEWPORTS = {
   smallPhone: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
-  phoneLandscape: { width: 844, height: 390 },
   tablet: { width: 1180, height: 820 },
 };
 
