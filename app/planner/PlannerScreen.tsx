@@ -1,13 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Screen } from '~/components/ui';
+import { SelectedMarkButton } from '~/features/mark';
 import { PlannerSetup, PlanOverview, useFishingWindows } from '~/features/planner';
 import { browseMonthOfDay } from '~/features/species';
 import type { EpochDay } from '~/lib/time';
 import type { PlannerRoutes } from '../navigation/routes';
+import { SectionHeader } from '../navigation/SectionHeader';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 import { StorageNotices } from '../StorageNotices';
 import { PlannerGate } from './PlannerGate';
-import { PlannerHeader } from './PlannerHeader';
 
 export function PlannerScreen({
   navigation,
@@ -28,7 +29,7 @@ export function PlannerScreen({
   }
 
   return (
-    <Screen header={<PlannerHeader />}>
+    <Screen header={<SectionHeader title='Planner' markButton={<SelectedMarkButton />} />}>
       <StorageNotices />
       <PlannerGate>
         {mark =>

@@ -20,13 +20,22 @@ const textClasses = cva('font-normal text-foreground', {
 const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export interface TextProps
-  extends ComponentProps<typeof NativeText>, VariantProps<typeof textClasses> {}
+  extends ComponentProps<typeof NativeText>, VariantProps<typeof textClasses> {
+  /** Gives all digits one width, for figures that line up or change in place. */
+  isTabular?: boolean;
+}
 
-export function Text({ variant, className, style, ...props }: TextProps) {
+export function Text({
+  variant,
+  isTabular = variant === 'figure',
+  className,
+  style,
+  ...props
+}: TextProps) {
   return (
     <NativeText
       className={mergeClasses(textClasses({ variant }), className)}
-      style={variant === 'figure' ? [TABULAR_FIGURES, style] : style}
+      style={isTabular ? [TABULAR_FIGURES, style] : style}
       // Unlike View, the native Text does not translate `aria-live`.
       accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
       {...props}

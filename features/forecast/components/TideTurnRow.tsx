@@ -17,8 +17,10 @@ export function TideTurnRow({ turns, zone }: TideTurnRowProps) {
   const { height, formatTime } = useFormatter();
   const items = turns.map(turn => (
     <View key={turn.time} className='flex-1'>
-      <Text variant='strong'>{formatTime(turn.time, zone)}</Text>
-      <Text variant='caption'>
+      <Text isTabular variant='strong'>
+        {formatTime(turn.time, zone)}
+      </Text>
+      <Text isTabular variant='caption'>
         {turn.type} {height.format(turn.heightM)}
       </Text>
     </View>
