@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Text } from '~/components/ui';
 import { overlapsForecast, type SiteConditions, type SiteForecast } from '~/features/forecast';
@@ -52,8 +52,14 @@ export function Timeline({
   const hasLockedDays = lockedDayCount > 0;
   const isWithinForecast = overlapsForecast(conditions.days, today);
 
+  // A short window scrolls vertically, and the old offset would hide the sky in the other layout.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isFullScreen]);
+
   return (
-    <ScrollView contentContainerClassName='grow gap-2' onLayout={handleLayout}>
+    <ScrollView ref={scrollRef} contentContainerClassName='grow gap-2' onLayout={handleLayout}>
       {showsStations && <StationButton mark={mark} replies={forecast.replies} />}
       <TimelineNotices
         mark={mark}

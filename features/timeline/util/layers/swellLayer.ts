@@ -25,7 +25,7 @@ export function buildSwellLayer(context: LayerContext, row: Row): Shape[] {
       return height.formatNumber(weather?.swellM, decimals);
     }),
     ...createHourLabels(context, row.top + 27, periodStyle, ({ weather }) =>
-      wavePeriod.format(weather?.swellPeriodS),
+      wavePeriod.format(weather?.swellPeriodS).replace(' ', ''),
     ),
   ];
 }
