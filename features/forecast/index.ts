@@ -12,6 +12,7 @@ export * from './model/site';
 export * from './model/siteConditions';
 export * from './util/buildSiteConditions';
 export { decodeCountry } from './util/decodeReplies';
+export { WAVE_OUTAGE_MESSAGE } from './util/describeOutage';
 export * from './util/describeStation';
 export * from './util/forecastAge';
 export * from './util/listCredits';

@@ -25,10 +25,10 @@ export function createReplyQuery<Name extends Endpoint>(
 
       const { endpoint, lat, lon, station, firstDay, dayCount } = request;
       const from = firstDay === undefined ? undefined : toIsoDate(firstDay);
-      const { fetchReply, mergeReplies } = ENDPOINTS[endpoint];
+      const { fetchReply, completeReply } = ENDPOINTS[endpoint];
       const reply = await fetchReply(backend, { lat, lon, days: dayCount, from, station });
-      const mergedReply = cached && mergeReplies ? mergeReplies(reply, cached.reply) : reply;
-      return cache.writeReply(request, mergedReply, now);
+      const completedReply = await completeReply?.(reply, () => cache.readAllReplies(request));
+      return cache.writeReply(request, completedReply ?? reply, now);
     },
     // Catches expiry and midnight on an open screen. A check of fresh data does no I/O.
     refetchInterval: MINUTE_MS,

@@ -48,6 +48,21 @@ export function createReplyCache(keyValueStorage: KeyValueStorage, budgetChars: 
     return readReply(request, now, current);
   }
 
+  /** Every readable reply for the request's site, whatever its days, with the last written first. */
+  async function readAllReplies<Name extends Endpoint>(
+    request: ReplyRequest<Name>,
+  ): Promise<Replies[Name][]> {
+    const source = getSource(request);
+    const entries = storage
+      .listEntries()
+      .filter(entry => entry.source === source)
+      .sort((first, second) => second.fetchedAt - first.fetchedAt);
+    const texts = await Promise.all(
+      entries.map(entry => storage.readText(entry).catch(() => null)),
+    );
+    return texts.flatMap(text => parseJson(text, ENDPOINTS[request.endpoint].schema) ?? []);
+  }
+
   /** Removes the least valuable entry, and returns whether there was one to remove. */
   async function evictEntry({ includeProtected }: { includeProtected: boolean }): Promise<boolean> {
     const pinnedSources = pinnedSites.getSources();
@@ -100,5 +115,5 @@ export function createReplyCache(keyValueStorage: KeyValueStorage, budgetChars: 
     return { entry, reply };
   }
 
-  return { load, readReply, writeReply, evictEntry, pinSite: pinnedSites.pinSite };
+  return { load, readReply, readAllReplies, writeReply, evictEntry, pinSite: pinnedSites.pinSite };
 }

@@ -33,8 +33,8 @@ export type Endpoint = (typeof ENDPOINT_NAMES)[number];
 interface EndpointDefinition<Reply> {
   schema: z.ZodType<Reply>;
   fetchReply: (backend: Backend, query: StationQuery) => Promise<Reply>;
-  /** Completes a partial reply from the cached one that it replaces. */
-  mergeReplies?: (reply: Reply, cachedReply: Reply) => Reply;
+  /** Fills the gaps in a partial reply from the cached replies for the same site. */
+  completeReply?: (reply: Reply, readCachedReplies: () => Promise<Reply[]>) => Promise<Reply>;
   /** When a cached reply is refreshed. It is still shown after that. */
   maxAgeMs: number;
   /** How many days are kept for a mark that has been opened. */
@@ -45,7 +45,7 @@ export const ENDPOINTS: { [Name in Endpoint]: EndpointDefinition<Replies[Name]> 
   forecast: {
     schema: forecastReplySchema,
     fetchReply: (backend, query) => backend.getForecast(query),
-    mergeReplies: fillWaveOutage,
+    completeReply: fillWaveOutage,
     maxAgeMs: FORECAST_MAX_AGE_MS,
     offlineDayCount: MAX_FORECAST_DAYS,
   },

@@ -1,6 +1,8 @@
 import type { Endpoint, Replies } from '../model/endpoint';
 import { describeForecastAge, isForecastStale } from './forecastAge';
 
+export const WAVE_OUTAGE_MESSAGE = 'The swell couldn’t be updated';
+
 const MISSING_REPLY_MESSAGES: Record<Endpoint, string> = {
   forecast: 'No forecast available offline',
   tides: 'The tides couldn’t be loaded',
@@ -21,7 +23,7 @@ export function describeOutage({ replies, failedEndpoints, isOnline, now }: Outa
     .filter(endpoint => !replies[endpoint])
     .map(endpoint => MISSING_REPLY_MESSAGES[endpoint]);
   if (!replies.forecast) return messages;
-  if (replies.forecast.hasWaveOutage) messages.push('The swell couldn’t be updated');
+  if (replies.forecast.hasWaveOutage) messages.push(WAVE_OUTAGE_MESSAGE);
 
   const age = describeForecastAge(replies.forecast, now);
   if (!isOnline) return [`Offline · ${age}`, ...messages];

@@ -1,22 +1,29 @@
 import type { ForecastReply } from '~/contract';
 import { removeDuplicateCredits } from './removeDuplicateCredits';
 
-/**
- * A reply that lost its waves to an outage keeps those of the cached reply, so that a rough sea is
- * not rated on wind alone. It then has the cached reply's age.
- */
-export function fillWaveOutage(reply: ForecastReply, cachedReply: ForecastReply): ForecastReply {
-  if (!reply.hasWaveOutage) return reply;
-
-  const hoursWithWaves = cachedReply.hours.filter(hour => hour.swellM !== null);
-  const cachedHoursByTime = new Map(hoursWithWaves.map(hour => [hour.time, hour]));
-  if (!reply.hours.some(hour => cachedHoursByTime.has(hour.time))) return reply;
-
+function fillMissingWaves(reply: ForecastReply, olderReply: ForecastReply): ForecastReply {
+  const olderHoursByTime = new Map(olderReply.hours.map(hour => [hour.time, hour]));
   const hours = reply.hours.map(hour => {
-    const { swellM, swellPeriodS, swellDirDeg, seaTempC } =
-      cachedHoursByTime.get(hour.time) ?? hour;
+    const { swellM, swellPeriodS, swellDirDeg, seaTempC } = olderHoursByTime.get(hour.time) ?? hour;
+    if (hour.swellM !== null || swellM === null) return hour;
     return { ...hour, swellM, swellPeriodS, swellDirDeg, seaTempC };
   });
-  const credits = removeDuplicateCredits([...reply.credits, ...cachedReply.credits]);
-  return { ...reply, hours, credits, fetchedAt: cachedReply.fetchedAt };
+  if (hours.every((hour, index) => hour === reply.hours[index])) return reply;
+
+  const credits = removeDuplicateCredits([...reply.credits, ...olderReply.credits]);
+  return { ...reply, hours, credits, fetchedAt: olderReply.fetchedAt };
+}
+
+/**
+ * Gives each hour that lost its waves to an outage the newest cached ones, so that a rough sea is
+ * not rated on wind alone. The result has the age of the oldest waves used.
+ */
+export async function fillWaveOutage(
+  reply: ForecastReply,
+  readCachedReplies: () => Promise<ForecastReply[]>,
+): Promise<ForecastReply> {
+  if (!reply.hasWaveOutage) return reply;
+  return (await readCachedReplies())
+    .sort((first, second) => Date.parse(second.fetchedAt) - Date.parse(first.fetchedAt))
+    .reduce(fillMissingWaves, reply);
 }
