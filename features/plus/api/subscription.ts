@@ -14,8 +14,6 @@ const enqueueTask = createTaskQueue();
 async function applyStatus(services: BillingServices, status: BillingStatus): Promise<void> {
   const { plus, trialEndsAt } = status;
   const willRenew = status.willRenew ?? getSettings().willRenew;
-  // A trial can also arrive by a restore, or when a pending purchase is approved.
-  const isNewTrial = willRenew && trialEndsAt !== null && getSettings().trialEndsAt === null;
   try {
     await editSettings({
       plus,
@@ -26,7 +24,6 @@ async function applyStatus(services: BillingServices, status: BillingStatus): Pr
   } finally {
     // The store charges for a trial even if the tier could not be saved.
     // A notification error must not fail a purchase. TrialNotice gives the same warning in the app.
-    if (isNewTrial) await services.reminders.requestPermission().catch(console.warn);
     await syncTrialReminders(services, willRenew ? trialEndsAt : null).catch(console.warn);
   }
 }

@@ -1,5 +1,13 @@
 import type { Services } from '~/services';
 import { TRIAL_REMINDERS } from '../model/trialReminders';
+import { useBillingStatusStore } from '../store/billingStatusStore';
+
+/** Once a launch, since on Android a request pauses the app, and each return refreshes the tier. */
+async function requestPermissionOnce(reminders: Services['reminders']): Promise<void> {
+  if (useBillingStatusStore.getState().hasRequestedNotifications) return;
+  useBillingStatusStore.setState({ hasRequestedNotifications: true });
+  await reminders.requestPermission().catch(console.warn);
+}
 
 /** Leaves exactly the reminders that are still to come before `firstChargeTime`; none for `null`. */
 export async function syncTrialReminders(
@@ -9,6 +17,7 @@ export async function syncTrialReminders(
   for (const { leadTimeMs, ...content } of TRIAL_REMINDERS) {
     const time = firstChargeTime === null ? null : firstChargeTime - leadTimeMs;
     if (time !== null && time > clock.getNow()) {
+      await requestPermissionOnce(reminders);
       await reminders.scheduleReminder({ ...content, time });
     } else {
       await reminders.cancelReminder(content.id);

@@ -5,9 +5,11 @@ interface BillingStatusState {
   /** The store's last answer since launch. The tier itself is saved in Settings. */
   status: BillingStatus | null;
   hasRefreshFailed: boolean;
+  hasRequestedNotifications: boolean;
 }
 
 export const useBillingStatusStore = create<BillingStatusState>(() => ({
   status: null,
   hasRefreshFailed: false,
+  hasRequestedNotifications: false,
 }));

@@ -29,6 +29,7 @@ function purchaseWithStatus(status) {
 }
 
 beforeEach(async () => {
+  useBillingStatusStore.setState(useBillingStatusStore.getInitialState());
   reminderTimesById = new Map();
   services = {
     billing: { getStatus: jest.fn(), purchase: jest.fn(), restore: jest.fn() },
@@ -163,6 +164,19 @@ describe('notification permission', () => {
 
   it('is not requested again by a refresh during the trial', async () => {
     await purchaseWithStatus(TRIAL_STATUS);
+    await refreshWithStatus(TRIAL_STATUS);
+    expect(services.reminders.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('is requested once if the trial cannot be saved', async () => {
+    await settingsTable.load(createMemoryStorage({}, { maxTotalBytes: 0 }));
+    await refreshWithStatus(TRIAL_STATUS);
+    await refreshWithStatus(TRIAL_STATUS);
+    expect(services.reminders.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('is requested when a cancelled trial is resumed', async () => {
+    await refreshWithStatus({ ...TRIAL_STATUS, willRenew: false });
     await refreshWithStatus(TRIAL_STATUS);
     expect(services.reminders.requestPermission).toHaveBeenCalledTimes(1);
   });
