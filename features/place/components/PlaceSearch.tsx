@@ -14,11 +14,16 @@ export interface PlaceSearchProps {
   onPick: (place: Place) => void;
 }
 
+const NAME_WITH_NUMBERS_MESSAGE =
+  'Search for the name without its numbers, or type only coordinates.';
+
 function TypedPosition({ text, onPick }: PlaceSearchProps & { text: string }) {
   const { position, problem } = parseCoordinates(text);
   if (!position) {
     const isMeantAsPosition = /\d/.test(text) || problem === 'linkWithoutPosition';
-    return isMeantAsPosition && <Text variant='detail'>{COORDINATE_MESSAGES[problem]}</Text>;
+    const message =
+      problem === 'unknownText' ? NAME_WITH_NUMBERS_MESSAGE : COORDINATE_MESSAGES[problem];
+    return isMeantAsPosition && <Text variant='detail'>{message}</Text>;
   }
   return (
     <Card className='p-1'>

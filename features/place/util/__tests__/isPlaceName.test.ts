@@ -16,6 +16,7 @@ it.each([
   'Bass reef 51 30 15 N 3 12 30 W',
   '51 deg 30 min 15 sec N 3 deg 12 min 30 sec',
   'Wreck 513015N 0031230W',
+  'GR22+2X Cardiff',
   'https://goo.gl/a',
 ])('keeps %j on the phone', text => {
   expect(isPlaceName(text)).toBe(false);
