@@ -9,7 +9,7 @@ test.each([
   expect(annotateMeasures(GEAR, units)).toBe(expected);
 });
 
-test('hook and jig sizes are not measures', () => {
-  const gear = 'Size 4 in estuaries, a 3/0 medium wire hook or a 3.5 glow jig.';
+test('hook, sinker and jig sizes are not measures', () => {
+  const gear = 'Size 4 in estuaries, a 3/0 medium wire hook, a 25 gō sinker or a 3.5 glow jig.';
   expect(annotateMeasures(gear, 'imperial')).toBe(gear);
 });

@@ -15,7 +15,7 @@ const CONVERSIONS: Record<UnitSystem, Record<string, { symbol: string; scale: nu
 };
 
 /** "20 lb", "0.5–1.5 m". */
-const MEASURE = /(\d[\d.]*(?:–\d[\d.]*)?) (m|cm|kg|g|ft|inch|lb|oz)\b/g;
+const MEASURE = /(\d[\d.]*(?:–\d[\d.]*)?) (m|cm|kg|g|ft|inch|lb|oz)(?!\p{L})/gu;
 
 /** "0.05", "0.4", "2.5", "330": the guide's measures are too rough for more digits. */
 function formatRoughNumber(value: number): string {
