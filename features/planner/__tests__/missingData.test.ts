@@ -76,10 +76,11 @@ test('no preference is blamed for days that have no data', () => {
 });
 
 test.each([
-  [['tides', 'flow', 'sunMoon'], 'tides or light'],
-  [['forecast', 'tides'], 'tides'],
-  [['sunMoon'], 'sun times'],
-  [['flow'], 'slack times'],
-])('failed requests for %j are named %p', (failedEndpoints, expectedText) => {
-  expect(describeMissingData(failedEndpoints)).toBe(expectedText);
+  ['tides or light', { tides: undefined, sunMoon: undefined }],
+  ['tides', { tides: undefined }],
+  ['sun times', { sunMoon: undefined }],
+  ['slack times', { flow: undefined }],
+])('a plan with no %s says so', (expectedText, replies) => {
+  const plan = planScenario({ replies, prefs: { ...SLACK, light: 'dusk' } });
+  expect(describeMissingData(plan)).toBe(expectedText);
 });

@@ -34,10 +34,10 @@ function NoTideStationState({ markId, station }: { markId: string; station: Stat
   );
 }
 
-function RequestFailedState({ forecast }: Pick<MarkPlan, 'forecast'>) {
+function RequestFailedState({ plan }: { plan: MarkPlan }) {
   const isOnline = useIsOnline();
-  const retry = useMutation({ mutationFn: forecast.retry });
-  const missingData = describeMissingData(forecast.failedEndpoints);
+  const retry = useMutation({ mutationFn: plan.forecast.retry });
+  const missingData = describeMissingData(plan);
   return (
     <EmptyState
       icon={CloudOff}
@@ -50,8 +50,9 @@ function RequestFailedState({ forecast }: Pick<MarkPlan, 'forecast'>) {
 }
 
 /** Stands in for the results when no day of the plan has the data that it needs. */
-export function MissingDataState({ plan: { dataStatus, forecast, mark } }: { plan: MarkPlan }) {
-  if (dataStatus === 'requestFailed') return <RequestFailedState forecast={forecast} />;
+export function MissingDataState({ plan }: { plan: MarkPlan }) {
+  const { dataStatus, forecast, mark } = plan;
+  if (dataStatus === 'requestFailed') return <RequestFailedState plan={plan} />;
   if (dataStatus === 'noTideStation' && forecast.replies.tides) {
     return <NoTideStationState markId={mark.id} station={forecast.replies.tides.station} />;
   }

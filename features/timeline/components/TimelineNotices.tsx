@@ -31,7 +31,11 @@ export function TimelineNotices({
 }: TimelineNoticesProps) {
   const formatter = useFormatter();
   const firstShownTime = Math.max(useNow(), getDaysInterval(conditions.days).start);
-  const zoneNote = useClockValue(() => describeForeignTimeZone(conditions.zone, conditions.days));
+  // Beyond the cached replies, the zone's offset is unknown.
+  const knownDays = conditions.days.filter(({ hours }) =>
+    hours.some(hour => hour.light ?? hour.tide ?? hour.weather),
+  );
+  const zoneNote = useClockValue(() => describeForeignTimeZone(conditions.zone, knownDays));
   const { tides } = forecast.replies;
   const notes = [
     isWithinForecast
