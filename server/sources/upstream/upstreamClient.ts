@@ -59,7 +59,7 @@ export function createUpstreamClient(
     const response = await fetch(url, { headers, signal });
 
     if (response.status === 304) return request.parseReply(undefined, response.headers);
-    if (response.ok) return request.parseReply(await readJsonBody(response.body), response.headers);
+    if (response.ok) return request.parseReply(await readJsonBody(response), response.headers);
     if (response.status === 429) backoff.recordThrottle(response.headers.get('Retry-After'));
     await response.body?.cancel();
     throw new UpstreamError(`status ${response.status}`);

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { pino } from 'pino';
 import { respondWithJson, startFakeProvider } from '~/dev/server/fakeProviders/fakeProvider';
 import { FAULTS } from '~/dev/server/fakeProviders/faults';
@@ -90,5 +91,12 @@ test('pauses briefly after 20 failures in a row', async () => {
 
 test('refuses valid JSON of more than 2 MB', async () => {
   provider.respond = respondWithJson('x'.repeat(2_000_000));
+  expect(await sendCalls(1)).toEqual([null]);
+});
+
+test('refuses a small gzipped body that expands to more than 2 MB', async () => {
+  const body = gzipSync(JSON.stringify('x'.repeat(2_000_000)));
+  const headers = { 'Content-Encoding': 'gzip', 'Content-Length': body.length };
+  provider.respond = response => response.writeHead(200, headers).end(body);
   expect(await sendCalls(1)).toEqual([null]);
 });
