@@ -23,6 +23,8 @@ export const tidesReplySchema = z.compile(
     /** The nearest few distinct stations, nearest first, whichever station was requested. */
     nearby: z.array(stationSchema),
     events: z.array(tideEventSchema),
+    /** The lesser peaks of double high and low waters, which `events` omits. */
+    secondaryPeaks: z.array(tideEventSchema).optional(),
     /** From the local midnight one day before the span to the one a day after it, inclusive. */
     curve: z.object({
       start: instantSchema,

@@ -47,5 +47,6 @@ export function createSubordinateTide(offsets: TideOffsets, interval: Interval):
     return interpolateLinear(previous.value, next.value, clamp(fraction, 0, 1));
   }
 
-  return { turns, getHeightM };
+  // Offsets are published only for the main turns.
+  return { turns, secondaryPeaks: [], getHeightM };
 }

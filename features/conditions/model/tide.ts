@@ -22,7 +22,7 @@ export interface HourTide {
   isSlack: boolean | null;
   /** The day's size; `null` where there is very little tide. */
   size: TideSize | null;
-  /** Up to two turns either side of the middle of the hour, in order. */
+  /** Up to three turns either side of the middle of the hour, in order. */
   nearbyTurns: readonly TideTurn[];
 }
 

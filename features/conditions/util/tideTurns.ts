@@ -3,31 +3,36 @@ import type { TideTurn } from '../model/tide';
 /** A reversal smaller than this share of the day's range is a stand, not a turn. */
 const MIN_REVERSAL_SHARE = 0.1;
 
-function isMoreExtreme(turn: TideTurn, other: TideTurn): boolean {
-  return turn.type === 'HW' ? turn.heightM > other.heightM : turn.heightM < other.heightM;
+/** How far `event` lies beyond `peak`: above a high water, or below a low one. */
+function getExcessM(event: TideTurn, peak: TideTurn): number {
+  return peak.type === 'HW' ? event.heightM - peak.heightM : peak.heightM - event.heightM;
 }
 
 /**
- * Reduces a station's events to alternating highs and lows. A double high or low water becomes its
- * more extreme half, and a small reversal partway through a rise or fall is dropped.
+ * Removes the small reversals from a station's events. A stand partway through a rise or fall is
+ * dropped, and a double high or low water keeps both of its peaks, with no turn between them.
  */
 export function selectSignificantTurns(
   events: readonly TideTurn[],
   getDayRangeM: (time: number) => number,
 ): TideTurn[] {
-  const turns: TideTurn[] = [];
+  /** Each holds the peaks of one type between two full reversals. */
+  const groups: { extreme: TideTurn; peaks: TideTurn[] }[] = [];
+
+  function isFullReversal(event: TideTurn, extreme: TideTurn): boolean {
+    return -getExcessM(event, extreme) >= MIN_REVERSAL_SHARE * getDayRangeM(event.time);
+  }
+
   for (const event of events) {
-    const last = turns[turns.length - 1];
-    if (!last) {
-      turns.push(event);
-    } else if (event.type === last.type) {
-      if (isMoreExtreme(event, last)) turns[turns.length - 1] = event;
-    } else if (
-      Math.abs(event.heightM - last.heightM) >=
-      MIN_REVERSAL_SHARE * getDayRangeM(event.time)
-    ) {
-      turns.push(event);
+    const group = groups.at(-1);
+    if (group?.extreme.type === event.type) {
+      group.peaks.push(event);
+      if (getExcessM(event, group.extreme) > 0) group.extreme = event;
+    } else if (!group || isFullReversal(event, group.extreme)) {
+      groups.push({ extreme: event, peaks: [event] });
     }
   }
-  return turns;
+  return groups.flatMap(({ extreme, peaks }) =>
+    peaks.filter(peak => peak === extreme || !isFullReversal(peak, extreme)),
+  );
 }

@@ -25,5 +25,7 @@ export function TideTurnRow({ turns, zone }: TideTurnRowProps) {
       </Text>
     </View>
   ));
+  // An even count keeps the columns aligned when the row wraps, and from one day to the next.
+  if (items.length % 2 === 1) items.push(<View key='spacer' className='flex-1' />);
   return <BalancedRow items={items} minItemWidth={MIN_TURN_WIDTH} gap={4} />;
 }

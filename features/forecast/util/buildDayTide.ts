@@ -23,7 +23,14 @@ export interface DayTide {
   getHourTide: (hour: Interval) => HourTide | null;
 }
 
-const NEARBY_TURNS_PER_SIDE = 2;
+/** Reaches past both peaks of a double high or low water. */
+const NEARBY_TURNS_PER_SIDE = 3;
+
+/** Between the peaks of a double tide, the water moves towards the later one's height. */
+function isRisingBetween(previous: TideTurn | undefined, next: TideTurn | undefined): boolean {
+  if (previous && next) return next.heightM > previous.heightM;
+  return next?.type === 'HW' || previous?.type === 'LW';
+}
 
 /** `null` if the series does not cover the day. */
 export function buildDayTide(
@@ -50,7 +57,7 @@ export function buildDayTide(
     const middle = (hour.start + hour.end) / 2;
     let nextIndex = firstTurnIndex;
     while ((turns[nextIndex]?.time ?? Infinity) <= middle) nextIndex += 1;
-    const isRising = turns[nextIndex]?.type === 'HW' || turns[nextIndex - 1]?.type === 'LW';
+    const isRising = isRisingBetween(turns[nextIndex - 1], turns[nextIndex]);
     const isSlackKnown = hour.start >= coverage.start && hour.end <= coverage.end;
     return {
       heightM,

@@ -39,7 +39,7 @@ function buildTideSeries(reply: TidesReply, zone: TimeZone, range: DayRange): Ti
   const { meanRangeM } = reply.station;
   const curve = decodeCurve(reply.curve);
   const turns = selectSignificantTurns(
-    decodeTideEvents(reply.events, range),
+    decodeTideEvents(reply, range),
     time => getDailyRangeM(curve, getLocalNoon(zone, getLocalDay(zone, time))) ?? meanRangeM,
   );
   return { curve, meanRangeM, turns };

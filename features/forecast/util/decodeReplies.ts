@@ -53,12 +53,14 @@ export function decodeCurve({ start, stepMinutes, heightsM }: TidesReply['curve'
   return { start: Date.parse(start), stepMs: stepMinutes * MINUTE_MS, heightsM };
 }
 
-export function decodeTideEvents(events: TidesReply['events'], range: DayRange): TideTurn[] {
-  return selectInRange(events, range, getTimeText).map(({ time, type, heightM }) => ({
-    time: Date.parse(time),
-    type,
-    heightM,
-  }));
+export function decodeTideEvents(
+  { events, secondaryPeaks = [] }: TidesReply,
+  range: DayRange,
+): TideTurn[] {
+  return [events, secondaryPeaks]
+    .flatMap(list => selectInRange(list, range, getTimeText))
+    .map(({ time, type, heightM }) => ({ time: Date.parse(time), type, heightM }))
+    .sort((first, second) => first.time - second.time);
 }
 
 export function decodeFlowSlacks(events: FlowReply['events'], range: DayRange): number[] {

@@ -94,3 +94,11 @@ test('the dip in a double high water is not a low water', () => {
   });
   expect(matchingHours).toEqual([0, 12]);
 });
+
+test('both peaks of a double high water are high waters', () => {
+  const matchingHours = listMatchingHours({
+    getHeightM: time => 3 + 2 * getWave(time, '06:00', 12) - 0.8 * getWave(time, '06:00', 6),
+    prefs: { tideMode: 'aroundHW', hoursBefore: 0, hoursAfter: 0 },
+  });
+  expect(matchingHours).toEqual([4, 7, 16, 19]);
+});

@@ -55,3 +55,13 @@ describe('meanRanges.json', () => {
     expect(computeMeanRangeM(station, meanRanges.year)).toBe(meanRanges.rangesM[station.id]);
   });
 });
+
+test("Southampton's second high waters are secondary peaks, and its flood stand is not", () => {
+  const start = Date.parse('2027-01-08');
+  const { record } = tideCatalog.findById('ticon/southampton-sou-gbr-da_idh');
+  const { secondaryPeaks } = predictTide(record, { start, end: start + DAY_MS });
+  expect(secondaryPeaks.map(({ type, time }) => `${type} ${time.slice(11, 13)}h`)).toEqual([
+    'HW 13h',
+    'HW 23h',
+  ]);
+});

@@ -12,13 +12,17 @@ test('ordinary turns are all kept', () => {
   expect(selectTurnHours(['LW', 0, 1], ['HW', 6, 5], ['LW', 12, 1])).toEqual([0, 6, 12]);
 });
 
-test('two high waters in a row become the higher, with no low water invented', () => {
-  expect(selectTurnHours(['HW', 10, 4.4], ['HW', 12, 4.3], ['LW', 17, 0.8])).toEqual([10, 17]);
+test('two high waters in a row are both kept, with no low water invented', () => {
+  expect(selectTurnHours(['HW', 10, 4.4], ['HW', 12, 4.3], ['LW', 17, 0.8])).toEqual([10, 12, 17]);
 });
 
 test('a reversal under 10% of the range is not a turn', () => {
-  expect(selectTurnHours(['HW', 6, 4.8], ['LW', 8, 4.41], ['HW', 10, 5], ['LW', 15, 1])).toEqual([
-    10, 15,
+  expect(selectTurnHours(['HW', 6, 4.8], ['LW', 8, 4.41], ['HW', 10, 5])).toEqual([6, 10]);
+});
+
+test('a stand partway through the flood is not a high water', () => {
+  expect(selectTurnHours(['LW', 0, 1], ['HW', 2, 2.5], ['LW', 4, 2.4], ['HW', 7, 5])).toEqual([
+    0, 7,
   ]);
 });
 

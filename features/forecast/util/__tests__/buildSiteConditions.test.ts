@@ -138,3 +138,9 @@ test.each([
     expect(buildDay({ tides }, { tideStationId }).turns).toHaveLength(expectedCount);
   },
 );
+
+test('a secondary peak is a turn beside its main peak', () => {
+  const replies = createReplies();
+  replies.tides.secondaryPeaks = [{ time: '2027-01-09T01:00:00.000Z', type: 'HW', heightM: 4.9 }];
+  expect(buildDay(replies).turns.map(turn => turn.type)).toEqual(['HW', 'HW', 'LW', 'HW', 'LW']);
+});

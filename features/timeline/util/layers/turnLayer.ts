@@ -1,50 +1,56 @@
-import { describeTurn } from '~/features/conditions';
+import { describeTurn, type TideTurn } from '~/features/conditions';
 import { SEASCAPE_COLORS } from '~/lib/theme/seascapeColors';
-import { HOUR_WIDTH } from '../../model/layout';
+import { HOUR_MS } from '~/lib/time';
 import type { LayerContext } from '../../model/scene';
 import type { Shape } from '../../model/shape';
 import { createPillShapes, type Pill } from '../pills';
 
 const DOT_RADIUS = 3;
 const LABEL_RISE = 18;
+const MIN_LABEL_SPACING_MS = 2 * HOUR_MS;
 
-/** Turns that are closer than this share one label. */
-const MIN_LABEL_SPACING = 2 * HOUR_WIDTH;
+/** True for the peaks of a double tide, and for turns that are too close for two labels. */
+function sharesLabel(previous: TideTurn, turn: TideTurn): boolean {
+  return turn.type === previous.type || turn.time - previous.time < MIN_LABEL_SPACING_MS;
+}
 
-function createLabels(turns: readonly Pill[]): Pill[] {
-  const labels: Pill[] = [];
-  for (const { x, y, text } of turns) {
-    const lastLabel = labels.at(-1);
-    if (lastLabel && x - lastLabel.x < MIN_LABEL_SPACING) lastLabel.text += `, ${text}`;
-    else labels.push({ x, y: y - LABEL_RISE, text });
-  }
-  return labels;
+/** "HW 11:05 · 4.1", or "13:19 · 4.1" for the second peak of a double tide. */
+function getLabelText(
+  { conditions: { zone }, formatter }: LayerContext,
+  turn: TideTurn,
+  previous?: TideTurn,
+): string {
+  const name =
+    turn.type === previous?.type
+      ? formatter.formatTime(turn.time, zone)
+      : describeTurn(turn, zone, formatter);
+  return `${name} · ${formatter.height.formatNumber(turn.heightM)}`;
 }
 
 /** A dot and a label at each high and low water. */
-export function buildTurnLayer({
-  conditions,
-  formatter,
-  width,
-  getX,
-  getTideY,
-}: LayerContext): Shape[] {
+export function buildTurnLayer(context: LayerContext): Shape[] {
+  const { conditions, width, getX, getTideY } = context;
   if (!getTideY) return [];
 
-  const turns = conditions.days
-    .flatMap(day => day.turns)
-    .map(turn => ({
-      x: getX(turn.time),
-      y: getTideY(turn.heightM),
-      text: `${describeTurn(turn, conditions.zone, formatter)} · ${formatter.height.formatNumber(turn.heightM)}`,
-    }));
-  const dots = turns.map(({ x, y }): Shape => ({
-    kind: 'circle',
-    x,
-    y,
-    radius: DOT_RADIUS,
-    fill: SEASCAPE_COLORS.pillText,
-  }));
+  const turns = conditions.days.flatMap(day => day.turns);
+  const dots: Shape[] = [];
+  const labels: Pill[] = [];
+  turns.forEach((turn, index) => {
+    const x = getX(turn.time);
+    const y = getTideY(turn.heightM);
+    dots.push({ kind: 'circle', x, y, radius: DOT_RADIUS, fill: SEASCAPE_COLORS.pillText });
 
-  return [...dots, ...createPillShapes(createLabels(turns), width)];
+    const previous = turns[index - 1];
+    const text = getLabelText(context, turn, previous);
+    const lastLabel = labels.at(-1);
+    if (previous && lastLabel && sharesLabel(previous, turn)) {
+      lastLabel.x = (lastLabel.x + x) / 2;
+      lastLabel.y = Math.min(lastLabel.y, y - LABEL_RISE);
+      lastLabel.text += `, ${text}`;
+    } else {
+      labels.push({ x, y: y - LABEL_RISE, text });
+    }
+  });
+
+  return [...dots, ...createPillShapes(labels, width)];
 }
