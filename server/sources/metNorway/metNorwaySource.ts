@@ -13,8 +13,8 @@ const DEFAULT_URL = 'https://api.met.no/weatherapi/locationforecast/2.0/complete
 /** Follows the primary source's 4 s, and keeps a request within 8 s. */
 const TIMEOUT_MS = 3000;
 
-/** MET Norway allows an application 20 requests a second, which this shares among four copies. */
-const MAX_PER_SECOND = 5;
+/** MET Norway allows an application 20 requests a second, which this shares among six copies. */
+const MAX_PER_SECOND = 3;
 
 /** What `Expires` gives in practice. */
 const DEFAULT_LIFETIME_MS = 30 * MINUTE_MS;
