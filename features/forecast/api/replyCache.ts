@@ -34,6 +34,7 @@ export function createReplyCache(keyValueStorage: KeyValueStorage, budgetChars: 
   ): Promise<CachedReply<Name> | undefined> {
     const entries = current ? [current.entry, ...storage.listEntries()] : storage.listEntries();
     const entry = findBestEntry(entries, request, now);
+    if (!entry && !current) return readNearestStationReply(request, now);
     if (!entry || entry === current?.entry) return current;
 
     let text: string | null;
@@ -46,6 +47,17 @@ export function createReplyCache(keyValueStorage: KeyValueStorage, budgetChars: 
     if (reply) return { entry, reply };
     await storage.removeEntry(entry);
     return readReply(request, now, current);
+  }
+
+  /** A picked station can be the nearest one, whose reply is cached without a station. */
+  async function readNearestStationReply<Name extends Endpoint>(
+    { station, ...request }: ReplyRequest<Name>,
+    now: number,
+  ): Promise<CachedReply<Name> | undefined> {
+    if (station === undefined) return undefined;
+    const cached = await readReply(request, now);
+    const reply: Replies[Endpoint] | undefined = cached?.reply;
+    return reply && 'station' in reply && reply.station?.id === station ? cached : undefined;
   }
 
   /** Every readable reply for the request's site, whatever its days, with the last written first. */

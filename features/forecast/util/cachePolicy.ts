@@ -51,6 +51,9 @@ export function needsRefresh(
   request: ReplyRequest,
   now: number,
 ): boolean {
+  // Only an entry of the request's own source is protected from eviction with its site.
+  if (cached.entry.source !== getSource(request)) return true;
+
   const firstDay = request.firstDay ?? getLocalDay(createTimeZone(cached.reply.zone), now);
   const coveredDayCount = countCoveredDays(cached.entry, { ...request, firstDay }, now);
   return isExpired(cached, now) || coveredDayCount < request.dayCount;
