@@ -118,6 +118,14 @@ describe('timeline', () => {
     expect(screen.getByRole('switch', { name: 'Hide mark name' })).toBeChecked();
   });
 
+  it('keeps the name hidden when Share is opened again', async () => {
+    await pressButton('Share');
+    await pressElement(screen.getByRole('switch', { name: 'Hide mark name' }));
+    await pressButton('Close');
+    await pressButton('Share');
+    expect(screen.getByRole('switch', { name: 'Hide mark name' })).toBeChecked();
+  });
+
   it('shares the day as a PNG file', async () => {
     await pressButton('Share');
     await pressButton('Share picture');

@@ -10,6 +10,8 @@ export const storedSettingsSchema = z.object({
   units: z.enum(UNIT_SYSTEMS).default('metric'),
   windUnit: z.enum(WIND_UNITS).default('kn'),
   theme: z.enum(THEME_PREFERENCES).default('system'),
+  /** The last state of "Hide mark name", so that a second picture is as private as the first. */
+  hidesSharedName: z.boolean().default(false),
   /** The last tier that the store reported. It holds while the store is unreachable. */
   plus: z.boolean().default(false),
   trialEndsAt: instantSchema.nullable().default(null),

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share-2';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { Button, Screen, ScreenScroll } from '~/components/ui';
-import { useFormatter } from '~/features/settings';
+import { Button, Screen, ScreenScroll, showSaveError } from '~/components/ui';
+import { editSettings, getSettings, useFormatter } from '~/features/settings';
 import type { EpochDay } from '~/lib/time';
 import { useSendPicture } from '../hooks/useSendPicture';
 import type { PictureOptions } from '../model/picture';
@@ -30,7 +30,7 @@ export function PictureEditor({
   const [draft, setDraft] = useState<PictureOptions>(() => ({
     firstDayIndex: days.findIndex(({ day }) => day === initialDay),
     dayCount: 1,
-    hidesName: false,
+    hidesName: getSettings().hidesSharedName,
   }));
   const options = fitOptions(draft, days.length);
   const input = useMemo(
@@ -47,6 +47,9 @@ export function PictureEditor({
 
   function editOptions(changes: Partial<PictureOptions>) {
     setDraft(previous => ({ ...fitOptions(previous, days.length), ...changes }));
+    if (changes.hidesName !== undefined) {
+      editSettings({ hidesSharedName: changes.hidesName }).catch(showSaveError);
+    }
   }
 
   return (
