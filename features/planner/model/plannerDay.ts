@@ -1,5 +1,5 @@
 import type { MarkDay, MarkHour } from '~/features/conditions';
-import type { EpochDay } from '~/lib/time';
+import type { EpochDay, Interval } from '~/lib/time';
 
 /** `unknown` means that data which the wish depends on is missing. */
 export type Fill = 'whole' | 'most' | 'part' | 'none' | 'unknown';
@@ -17,6 +17,8 @@ export interface WindowDay {
   day: EpochDay;
   /** In order of time, each once. Never empty. */
   hours: MarkHour[];
+  /** The windows' own times, merged and in order. They can start or end within an hour. */
+  intervals: Interval[];
   /** The day itself, and the next if a window runs past midnight. */
   markDays: MarkDay[];
   /** Whether each kind of data covers all of `hours`. */

@@ -1,8 +1,9 @@
 import ICAL from 'ical.js';
 import type { Mark } from '~/features/mark';
-import { mergeIntervals, toIsoDate } from '~/lib/time';
+import { toIsoDate } from '~/lib/time';
 import type { OutgoingFile } from '~/services/files';
 import type { PlannerDay } from '../model/plannerDay';
+import { listMatchIntervals } from './listMatchIntervals';
 
 /** RFC 5545 forbids these in text, and ical.js escapes only the line feed. */
 const CONTROL_CHARACTERS = /\p{Cc}+/gu;
@@ -26,7 +27,7 @@ export function createCalendarFile(options: CalendarFileOptions): OutgoingFile {
   calendar.addPropertyWithValue('version', '2.0');
   calendar.addPropertyWithValue('prodid', '-//Youngflood//Planner//EN');
 
-  for (const { start, end } of mergeIntervals(match.matchingHours)) {
+  for (const { start, end } of listMatchIntervals(match)) {
     const event = new ICAL.Component('vevent');
     // A stable UID lets a calendar recognise a match that is added twice.
     event.addPropertyWithValue('uid', `youngflood-${mark.id}-${start}`);

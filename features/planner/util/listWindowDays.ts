@@ -1,6 +1,13 @@
 import type { MarkDay } from '~/features/conditions';
 import type { SiteConditions } from '~/features/forecast';
-import { containsTime, DAY_MS, MINUTE_MS, type EpochDay, type Interval } from '~/lib/time';
+import {
+  containsTime,
+  DAY_MS,
+  mergeIntervals,
+  MINUTE_MS,
+  type EpochDay,
+  type Interval,
+} from '~/lib/time';
 import { fromWallTime, type TimeZone } from '~/lib/timeZone';
 import type { WindowDraft } from '../model/fishingWindow';
 import type { WindowDay } from '../model/plannerDay';
@@ -57,7 +64,8 @@ export function listWindowDays(
       light: hours.every(hour => hour.light !== null),
       slack: hours.every(({ tide }) => tide !== null && tide.isSlack !== null),
     };
-    return { day, hours, markDays, hasData };
+    intervals.sort((first, second) => first.start - second.start);
+    return { day, hours, intervals: mergeIntervals(intervals), markDays, hasData };
   }
 
   return days.map(buildWindowDay).filter(windowDay => windowDay !== null);
