@@ -1,5 +1,5 @@
 import { PIER } from '~/test/marks';
-import { getButton, setDevChoice } from './support/app';
+import { getButton, openApp, setDevChoice } from './support/app';
 import { expect, test } from './support/test';
 import { getReadout, openTimeline } from './support/timeline';
 
@@ -19,6 +19,13 @@ test('with no cache the timeline says so, then loads when the signal returns', a
   await expect(page.getByRole('heading', { name: 'No forecast available offline' })).toBeVisible();
   await setDevChoice(page, 'network', 'online');
   await expect(getReadout(page)).toContainText('LW 13:19');
+});
+
+test('offline, a timeline names the first day that is not saved', async ({ page }) => {
+  await openApp(page, { tier: 'plus', tables: { marks: [PIER] } });
+  await expect(getButton(page, /^Pier/)).toContainText('13:19');
+  await openTimeline(page, PIER, { network: 'offline' });
+  await expect(page.getByText('Nothing saved from Sunday 10 January')).toBeVisible();
 });
 
 test('a malformed forecast leaves the tides working, and Retry recovers it', async ({ page }) => {

@@ -41,7 +41,7 @@ export function MarkTimeline({ mark, session, onLeaveSession }: MarkTimelineProp
   const [isFullScreen, setIsFullScreen] = useFullScreen();
   const forecast = useTimelineForecast(mark, session?.day);
   const { conditions, today } = forecast;
-  const { store, moveToNow } = useReadingLine(session?.start);
+  const { store, moveToNow } = useReadingLine(conditions?.zone, session?.start);
   const highlights = useHighlights(mark, conditions?.zone, session?.matchingHourStarts);
 
   const unlockDays = useCallback(

@@ -16,7 +16,7 @@ export interface TideDotProps {
   scrolledHours: SharedValue<number>;
 }
 
-/** Rides the tide curve where it crosses the reading line. */
+/** Marks where the tide curve crosses the reading line, as far as the curve extends. */
 export function TideDot({ tidePoints, scrolledHours }: TideDotProps) {
   const xValues = useMemo(() => tidePoints.map(point => point.x), [tidePoints]);
   const yValues = useMemo(() => tidePoints.map(point => point.y), [tidePoints]);
@@ -27,8 +27,11 @@ export function TideDot({ tidePoints, scrolledHours }: TideDotProps) {
       { translateY: interpolate(x, xValues, yValues, Extrapolation.CLAMP) },
     ];
   });
+  const lastX = xValues.at(-1) ?? 0;
+  const opacity = useDerivedValue(() => (scrolledHours.get() * HOUR_WIDTH > lastX ? 0 : 1));
+
   return (
-    <Group transform={transform}>
+    <Group transform={transform} opacity={opacity}>
       <Circle cx={0} cy={0} r={6} color={SEASCAPE_COLORS.seaBottom} />
       <Circle cx={0} cy={0} r={4.25} color={SEASCAPE_COLORS.highlight} />
     </Group>

@@ -36,11 +36,16 @@ export function TimelineNotices({
     hours.some(hour => hour.light ?? hour.tide ?? hour.weather),
   );
   const zoneNote = useClockValue(() => describeForeignTimeZone(conditions.zone, knownDays));
+  const firstUnknownDay = conditions.days.find(day => !knownDays.includes(day));
+  const hasFailed = forecast.failedEndpoints.length > 0;
   const { tides } = forecast.replies;
   const notes = [
     isWithinForecast
       ? forecast.replies.forecast?.notice
       : `${formatDay(getLocalDay(conditions.zone, firstShownTime), 'long')} is beyond the forecast: tide and light only`,
+    hasFailed && firstUnknownDay
+      ? `Nothing saved from ${formatDay(firstUnknownDay.day, 'long')}`
+      : null,
     zoneNote,
   ].filter(Boolean);
 

@@ -2,13 +2,24 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '~/hooks/useServices';
 import { HOUR_MS } from '~/lib/time';
+import { getOffsetMs, type TimeZone } from '~/lib/timeZone';
 import { createReadingStore, moveReadingLine, type ReadingStore } from '../store/readingStore';
 
+function isSameClockHour(zone: TimeZone, firstTime: number, secondTime: number): boolean {
+  const offsetMs = getOffsetMs(zone, firstTime);
+  return (
+    Math.floor((firstTime + offsetMs) / HOUR_MS) === Math.floor((secondTime + offsetMs) / HOUR_MS)
+  );
+}
+
 /**
- * The reading line, which starts at `sessionStart` or else now. After an hour or more in the
- * background it returns to now, since the angler has come back to look at the present.
+ * The reading line, which starts at `sessionStart` or else now. On the current hour it follows the
+ * clock. After an hour or more in the background it returns to now from wherever it was left.
  */
-export function useReadingLine(sessionStart?: number): {
+export function useReadingLine(
+  zone: TimeZone | undefined,
+  sessionStart?: number,
+): {
   store: ReadingStore;
   moveToNow: () => void;
 } {
@@ -33,6 +44,17 @@ export function useReadingLine(sessionStart?: number): {
     });
     return () => subscription.remove();
   }, [clock, createLine, sessionStart]);
+
+  useEffect(() => {
+    if (sessionStart !== undefined || !zone) return;
+    let lastTickTime = clock.getNow();
+    return clock.subscribe(() => {
+      const wasOnCurrentHour = isSameClockHour(zone, lastTickTime, store.getState().time);
+      if (wasOnCurrentHour && !isSameClockHour(zone, lastTickTime, clock.getNow()))
+        setLine(createLine());
+      lastTickTime = clock.getNow();
+    });
+  }, [clock, createLine, sessionStart, store, zone]);
 
   return { store, moveToNow };
 }

@@ -102,11 +102,11 @@ export function describeSun(context: HourContext): HourStat {
   const { conditions, day, formatter, hour } = context;
   const events = conditions.skyDays
     .flatMap(sky => [
-      { detail: 'rises', time: sky.sunrise },
-      { detail: 'sets', time: sky.sunset },
+      { verbs: { future: 'rises', past: 'rose' }, time: sky.sunrise },
+      { verbs: { future: 'sets', past: 'set' }, time: sky.sunset },
     ])
-    .flatMap(({ detail, time }) =>
-      time !== null && Math.abs(time - hour.start) < DAY_MS ? [{ detail, time }] : [],
+    .flatMap(({ verbs, time }) =>
+      time !== null && Math.abs(time - hour.start) < DAY_MS ? [{ verbs, time }] : [],
     );
   const event =
     events.find(({ time }) => isUpcoming(context, time)) ??
@@ -120,6 +120,6 @@ export function describeSun(context: HourContext): HourStat {
   return {
     label: 'Sun',
     value: formatter.formatTime(event.time, conditions.zone),
-    detail: event.detail,
+    detail: event.time < hour.start ? event.verbs.past : event.verbs.future,
   };
 }
