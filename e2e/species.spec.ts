@@ -108,6 +108,17 @@ test('a tablet shows the page beside the list', async ({ page }) => {
   await expect(getHeading(page, 'At their best')).toBeVisible();
 });
 
+test('turning a tablet upright keeps the page open', async ({ page }) => {
+  const { width, height } = VIEWPORTS.tablet;
+  await page.setViewportSize({ width, height });
+  await openGuide(page);
+  await getSpeciesRow(page, 'Atlantic cod').click();
+  await getHeading(page, 'Atlantic cod').waitFor();
+  await page.setViewportSize({ width: height, height: width });
+  await expect(getButton(page, 'Back')).toBeVisible();
+  await expect(getHeading(page, 'Atlantic cod')).toBeVisible();
+});
+
 test('the timeline says what prime time is, or why there is none', async ({ page }) => {
   await openApp(page, { tables: { marks: [PIER] } });
   await page.getByRole('main').getByRole('button', { name: /^Pier/ }).click();

@@ -28,11 +28,17 @@ export function SpeciesScreen({
   // Selecting another mark returns the guide to that mark's area.
   useEffect(() => clearBrowsedArea, [mark?.id]);
 
+  // A rotation that removes the second pane keeps its fish open, as a screen.
+  useEffect(() => {
+    if (hasTwoPanes || selectedId === null || !navigation.isFocused()) return;
+    navigation.navigate('SpeciesDetail', { speciesId: selectedId });
+  }, [hasTwoPanes, selectedId, navigation]);
+
   const openSpecies = useCallback(
     (speciesId: string) => {
       Keyboard.dismiss();
-      setSelectedId(speciesId);
-      if (!hasTwoPanes) navigation.navigate('SpeciesDetail', { speciesId });
+      if (hasTwoPanes) setSelectedId(speciesId);
+      else navigation.navigate('SpeciesDetail', { speciesId });
     },
     [hasTwoPanes, navigation],
   );

@@ -22,7 +22,7 @@ export function FactsCard({ species, season, location }: FactsCardProps) {
   const facts = [
     ...(hasLocation ? [getSeasonFact(season, location, hasAllMonths)] : []),
     getSizeFact(species, formatter),
-    getPrimeFact(season ? season.prime : species.prime),
+    getPrimeFact(location.area ? season?.prime : species.prime),
   ];
   return (
     <Card className='flex-row flex-wrap gap-3'>
