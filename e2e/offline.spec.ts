@@ -25,7 +25,8 @@ test('offline, a timeline names the first day that is not saved', async ({ page 
   await openApp(page, { tier: 'plus', tables: { marks: [PIER] } });
   await expect(getButton(page, /^Pier/)).toContainText('13:19');
   await openTimeline(page, PIER, { network: 'offline' });
-  await expect(page.getByText('Nothing saved from Sunday 10 January')).toBeVisible();
+  // Saturday has its light if that reply, which covers a day either side, arrived before the restart.
+  await expect(page.getByText(/^Nothing saved from (Saturday 9|Sunday 10) January/)).toBeVisible();
 });
 
 test('a malformed forecast leaves the tides working, and Retry recovers it', async ({ page }) => {
