@@ -5,7 +5,13 @@ import { createTimeZone, getDayStart, getLocalDay } from '~/lib/timeZone';
 import type { CachedReply, CacheEntry } from '../model/cacheEntry';
 import { ENDPOINTS, type Endpoint, type Replies } from '../model/endpoint';
 import type { ReplyRequest } from '../model/replyRequest';
-import { findBestEntry, findNextEviction, isProtected, isSuperseded } from '../util/cachePolicy';
+import {
+  countCoveredDays,
+  findBestEntry,
+  findNextEviction,
+  isProtected,
+  isSuperseded,
+} from '../util/cachePolicy';
 import { getSource } from '../util/createSiteRequests';
 import { getReplyFirstDay } from '../util/getReplyFirstDay';
 import { createCacheStorage } from './cacheStorage';
@@ -13,6 +19,10 @@ import { createPinnedSites } from './pinnedSites';
 
 /** Bounds the list of keys, which is read at start-up, however small the replies are. */
 const MAX_ENTRY_COUNT = 600;
+
+function getStationId(reply: Replies[Endpoint]): string | undefined {
+  return 'station' in reply ? reply.station?.id : undefined;
+}
 
 export type ReplyCache = ReturnType<typeof createReplyCache>;
 
@@ -27,14 +37,13 @@ export function createReplyCache(keyValueStorage: KeyValueStorage, budgetChars: 
   }
 
   /** `current` is returned as it is, with no read, if it is still the best entry. */
-  async function readReply<Name extends Endpoint>(
+  async function readBestReply<Name extends Endpoint>(
     request: ReplyRequest<Name>,
     now: number,
     current?: CachedReply<Name>,
   ): Promise<CachedReply<Name> | undefined> {
     const entries = current ? [current.entry, ...storage.listEntries()] : storage.listEntries();
     const entry = findBestEntry(entries, request, now);
-    if (!entry && !current) return readNearestStationReply(request, now);
     if (!entry || entry === current?.entry) return current;
 
     let text: string | null;
@@ -46,18 +55,22 @@ export function createReplyCache(keyValueStorage: KeyValueStorage, budgetChars: 
     const reply = parseJson(text, ENDPOINTS[request.endpoint].schema);
     if (reply) return { entry, reply };
     await storage.removeEntry(entry);
-    return readReply(request, now, current);
+    return readBestReply(request, now, current);
   }
 
-  /** A picked station can be the nearest one, whose reply is cached without a station. */
-  async function readNearestStationReply<Name extends Endpoint>(
-    { station, ...request }: ReplyRequest<Name>,
+  /** A picked station can be the nearest one, for which more days may be cached without a station. */
+  async function readReply<Name extends Endpoint>(
+    request: ReplyRequest<Name>,
     now: number,
+    current?: CachedReply<Name>,
   ): Promise<CachedReply<Name> | undefined> {
-    if (station === undefined) return undefined;
-    const cached = await readReply(request, now);
-    const reply: Replies[Endpoint] | undefined = cached?.reply;
-    return reply && 'station' in reply && reply.station?.id === station ? cached : undefined;
+    const cached = await readBestReply(request, now, current);
+    const dayCount = cached ? countCoveredDays(cached.entry, request, now) : 0;
+    if (request.station === undefined || dayCount === request.dayCount) return cached;
+
+    const nearest = await readBestReply({ ...request, station: undefined }, now, current);
+    if (!nearest || getStationId(nearest.reply) !== request.station) return cached;
+    return countCoveredDays(nearest.entry, request, now) > dayCount ? nearest : cached;
   }
 
   /** Every readable reply for the request's site, whatever its days, with the last written first. */

@@ -15,7 +15,7 @@ function getEndDay(entry: CacheEntry): EpochDay {
   return entry.firstDay + entry.dayCount;
 }
 
-function countCoveredDays(entry: CacheEntry, request: ReplyRequest, now: number): number {
+export function countCoveredDays(entry: CacheEntry, request: ReplyRequest, now: number): number {
   const firstDay = request.firstDay ?? estimateToday(entry, now);
   const endDay = firstDay + request.dayCount;
   return Math.min(endDay, getEndDay(entry)) - Math.max(firstDay, entry.firstDay);
