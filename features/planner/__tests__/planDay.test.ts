@@ -1,3 +1,4 @@
+import { getDoubleHighWaterM } from '~/test/doubleHighWater';
 import { createTestWindow } from '~/test/fishingWindows';
 import {
   getTwiceDailyHeightM,
@@ -89,7 +90,7 @@ test('a single daily tide floods for twelve unbroken hours', () => {
 
 test('the dip in a double high water is not a low water', () => {
   const matchingHours = listMatchingHours({
-    getHeightM: time => 3 + 2 * getWave(time, '06:00', 12) - 0.8 * getWave(time, '06:00', 6),
+    getHeightM: getDoubleHighWaterM,
     prefs: { tideMode: 'aroundLW', hoursBefore: 0, hoursAfter: 0 },
   });
   expect(matchingHours).toEqual([0, 12]);
@@ -97,7 +98,7 @@ test('the dip in a double high water is not a low water', () => {
 
 test('both peaks of a double high water are high waters', () => {
   const matchingHours = listMatchingHours({
-    getHeightM: time => 3 + 2 * getWave(time, '06:00', 12) - 0.8 * getWave(time, '06:00', 6),
+    getHeightM: getDoubleHighWaterM,
     prefs: { tideMode: 'aroundHW', hoursBefore: 0, hoursAfter: 0 },
   });
   expect(matchingHours).toEqual([4, 7, 16, 19]);

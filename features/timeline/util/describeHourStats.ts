@@ -2,6 +2,7 @@ import {
   classifyShoreWind,
   describePolarDay,
   describeTurn,
+  type HourTide,
   type MarkDay,
   type MarkHour,
   type ShoreWind,
@@ -38,6 +39,14 @@ function isUpcoming({ conditions, hour }: HourContext, time: number): boolean {
   return time >= hour.start && time < getDaysInterval(conditions.days).end;
 }
 
+/** Between the peaks of a double tide, the water both falls and rises a little. */
+function getTideLabel({ direction, nearbyTurns }: HourTide, hour: MarkHour): string {
+  const previousType = nearbyTurns.findLast(turn => turn.time < hour.start)?.type;
+  const nextType = nearbyTurns.find(turn => turn.time >= hour.start)?.type;
+  if (nextType && nextType === previousType) return nextType === 'HW' ? 'Tide high' : 'Tide low';
+  return direction === 'flood' ? 'Tide rising' : 'Tide falling';
+}
+
 export function describeTide(context: HourContext): HourStat {
   const {
     conditions,
@@ -47,7 +56,7 @@ export function describeTide(context: HourContext): HourStat {
   if (!tide) return { label: 'Tide', value: MISSING_VALUE, detail: 'no tides' };
   const nextTurn = tide.nearbyTurns.find(turn => isUpcoming(context, turn.time));
   return {
-    label: tide.direction === 'flood' ? 'Tide rising' : 'Tide falling',
+    label: getTideLabel(tide, context.hour),
     value: formatter.height.format(tide.heightM),
     detail: nextTurn ? describeTurn(nextTurn, conditions.zone, formatter) : tide.direction,
   };

@@ -29,6 +29,7 @@ export const MarkRow = memo(function MarkRow({
   const { conditions } = summary;
   const nextTurns = conditions?.turns
     .filter(turn => turn.time >= now)
+    .filter((turn, index, turns) => turn.type !== turns[index - 1]?.type)
     .slice(0, 2)
     .map(turn => describeTurn(turn, conditions.zone, formatter))
     .join(' · ');

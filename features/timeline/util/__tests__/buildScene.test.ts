@@ -2,6 +2,7 @@ import { PALETTES } from '~/lib/theme/palette';
 import { SEASCAPE_COLORS, SKY_COLORS } from '~/lib/theme/seascapeColors';
 import { HOUR_MS, parseIsoDate } from '~/lib/time';
 import { createTestConditions, METRIC_FORMATTER } from '~/test/conditions';
+import { getDoubleHighWaterM } from '~/test/doubleHighWater';
 import { HOUR_WIDTH } from '../../model/layout';
 import { buildScene } from '../buildScene';
 import { createLayout, listDataRows } from '../createLayout';
@@ -162,4 +163,12 @@ test('turns under two hours apart share one label', () => {
 test('unrated hours have no band, so their dash differs from the Settled glyph', () => {
   const scene = createScene({ getWeather: () => ({ windMs: null }) });
   expect(listShapes(scene, 'comfort', 'rect').filter(rect => rect.radius)).toEqual([]);
+});
+
+test.each([
+  [12, 'HW 04:30 · 4.4, 07:30 · 4.4'],
+  [24, 'HW 08:30 · 4.4'],
+])('the double high water of a %i-hour tide is first labelled %p', (periodHours, expectedText) => {
+  const scene = createScene({ getHeightM: time => getDoubleHighWaterM(time, periodHours) });
+  expect(listDistinctTexts(scene, 'sky').find(text => text.startsWith('HW'))).toBe(expectedText);
 });

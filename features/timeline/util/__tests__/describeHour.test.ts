@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, parseIsoDate } from '~/lib/time';
 import { createTestConditions, METRIC_FORMATTER } from '~/test/conditions';
+import { getDoubleHighWaterM } from '~/test/doubleHighWater';
 import { describeHour } from '../describeHour';
 
 function describeTestHour(hourIndex, replyOptions = {}, facing) {
@@ -74,4 +75,12 @@ test('days with no weather leave out its figures', () => {
     stats: [{ label: expect.stringMatching(/^Tide/) }],
     extras: null,
   });
+});
+
+test('between the peaks of a double high water the tide is high', () => {
+  expect(describeTestHour(6, { getHeightM: getDoubleHighWaterM }).stats[0].label).toBe('Tide high');
+});
+
+test('after the timeline’s last sunset, the sun has set', () => {
+  expect(describeTestHour(23).sunStat).toEqual({ label: 'Sun', value: '16:00', detail: 'set' });
 });

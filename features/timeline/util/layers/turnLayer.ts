@@ -7,11 +7,16 @@ import { createPillShapes, type Pill } from '../pills';
 
 const DOT_RADIUS = 3;
 const LABEL_RISE = 18;
-const MIN_LABEL_SPACING_MS = 2 * HOUR_MS;
 
-/** True for the peaks of a double tide, and for turns that are too close for two labels. */
+/** Turns that are closer than this share one label. */
+const MIN_LABEL_SPACING_MS = 2 * HOUR_MS;
+/** The same for the peaks of a double tide, whose labels would be level and collide. */
+const MIN_PEAK_LABEL_SPACING_MS = 4 * HOUR_MS;
+
 function sharesLabel(previous: TideTurn, turn: TideTurn): boolean {
-  return turn.type === previous.type || turn.time - previous.time < MIN_LABEL_SPACING_MS;
+  const minSpacingMs =
+    turn.type === previous.type ? MIN_PEAK_LABEL_SPACING_MS : MIN_LABEL_SPACING_MS;
+  return turn.time - previous.time < minSpacingMs;
 }
 
 /** "HW 11:05 · 4.1", or "13:19 · 4.1" for the second peak of a double tide. */
@@ -41,14 +46,13 @@ export function buildTurnLayer(context: LayerContext): Shape[] {
     dots.push({ kind: 'circle', x, y, radius: DOT_RADIUS, fill: SEASCAPE_COLORS.pillText });
 
     const previous = turns[index - 1];
-    const text = getLabelText(context, turn, previous);
     const lastLabel = labels.at(-1);
     if (previous && lastLabel && sharesLabel(previous, turn)) {
       lastLabel.x = (lastLabel.x + x) / 2;
       lastLabel.y = Math.min(lastLabel.y, y - LABEL_RISE);
-      lastLabel.text += `, ${text}`;
+      lastLabel.text += `, ${getLabelText(context, turn, previous)}`;
     } else {
-      labels.push({ x, y: y - LABEL_RISE, text });
+      labels.push({ x, y: y - LABEL_RISE, text: getLabelText(context, turn) });
     }
   });
 
