@@ -2,7 +2,8 @@ import { parseCoordinates } from './parseCoordinates';
 
 const TWO_LETTERS = /\p{L}\p{M}*\p{L}/u;
 const DECIMAL_OR_DEGREES = /\d[.,]\d|\d°/;
-const PLUS_CODE = /\w{4}\+/;
+/** A short code's plus sign, or the start of a full code. Requiring a digit spares "Cwmffrwd". */
+const PLUS_CODE = /[2-9CFGHJMPQRVWX]{4}\+|\b(?=\w*\d)[2-9CFGHJMPQRVWX]{7}/i;
 const DIGITS = /\p{Nd}/gu;
 
 /** Enough for a pier's number or a ZIP code, and too few for a position in degrees and minutes. */

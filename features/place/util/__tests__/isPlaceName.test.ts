@@ -1,11 +1,18 @@
 import { isPlaceName } from '../isPlaceName';
 
-it.each(['Penarth', 'Pier 39', 'Montauk 11954', 'CF64 3AU', 'West', '東京', 'मुंबई'])(
-  'sends %j to the place search',
-  text => {
-    expect(isPlaceName(text)).toBe(true);
-  },
-);
+it.each([
+  'Penarth',
+  'Pier 39',
+  'Montauk 11954',
+  'CF64 3AU',
+  'Cwmffrwd',
+  'Penarth+Pier',
+  'West',
+  '東京',
+  'मुंबई',
+])('sends %j to the place search', text => {
+  expect(isPlaceName(text)).toBe(true);
+});
 
 it.each([
   '',
@@ -17,6 +24,7 @@ it.each([
   '51 deg 30 min 15 sec N 3 deg 12 min 30 sec',
   'Wreck 513015N 0031230W',
   'GR22+2X Cardiff',
+  '9C3RGR22',
   'https://goo.gl/a',
 ])('keeps %j on the phone', text => {
   expect(isPlaceName(text)).toBe(false);
