@@ -32,6 +32,7 @@ export function SpeciesScreen({
   useEffect(() => {
     if (hasTwoPanes || selectedId === null || !navigation.isFocused()) return;
     navigation.navigate('SpeciesDetail', { speciesId: selectedId });
+    return navigation.addListener('focus', () => setSelectedId(null));
   }, [hasTwoPanes, selectedId, navigation]);
 
   const openSpecies = useCallback(
