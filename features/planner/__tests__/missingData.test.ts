@@ -1,6 +1,7 @@
 import { NO_FLOW_STATION } from '~/features/forecast';
 import { createTestWindow } from '~/test/fishingWindows';
 import { PIER } from '~/test/marks';
+import { createTestPrefs } from '~/test/plans';
 import { createTestReplies } from '~/test/replies';
 import { describeMissingData } from '../util/describeMissingData';
 import { FIRST_DAY, planScenario, type Scenario } from './support';
@@ -81,6 +82,14 @@ test.each([
   ['sun times', { sunMoon: undefined }],
   ['slack times', { flow: undefined }],
 ])('a plan with no %s says so', (expectedText, replies) => {
-  const plan = planScenario({ replies, prefs: { ...SLACK, light: 'dusk' } });
-  expect(describeMissingData(plan)).toBe(expectedText);
+  const prefs = { ...SLACK, light: 'dusk' };
+  expect(describeMissingData(planScenario({ replies, prefs }), createTestPrefs(prefs))).toBe(
+    expectedText,
+  );
+});
+
+test('a plan by light alone does not ask for tides', () => {
+  const prefs = createTestPrefs({ light: 'dusk' });
+  const plan = planScenario({ replies: { tides: undefined, sunMoon: undefined }, prefs });
+  expect(describeMissingData(plan, prefs)).toBe('sun times');
 });

@@ -37,7 +37,7 @@ function NoTideStationState({ markId, station }: { markId: string; station: Stat
 function RequestFailedState({ plan }: { plan: MarkPlan }) {
   const isOnline = useIsOnline();
   const retry = useMutation({ mutationFn: plan.forecast.retry });
-  const missingData = describeMissingData(plan);
+  const missingData = describeMissingData(plan, plan.prefs);
   return (
     <EmptyState
       icon={CloudOff}

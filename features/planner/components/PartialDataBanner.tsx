@@ -15,7 +15,7 @@ export function PartialDataBanner({ plan }: { plan: MarkPlan }) {
     <Banner
       icon={CloudOff}
       tone='warning'
-      message={`This plan leaves out ${formatCount(days.length - knownDayCount, 'day')} with no saved ${describeMissingData(plan)}.`}
+      message={`This plan leaves out ${formatCount(days.length - knownDayCount, 'day')} with no saved ${describeMissingData(plan, plan.prefs)}.`}
       action={{ label: 'Retry', onPress: () => void forecast.retry() }}
     />
   );
