@@ -27,7 +27,7 @@ export function StationSheet({ mark, replies, onClose }: StationSheetProps) {
 
   const defaultRules: Record<StationField, string> = {
     tideStationId: `The nearest within ${describeDistance(MAX_DEFAULT_TIDE_DISTANCE_KM)}`,
-    flowStationId: `The nearest. Plans use its slack only within ${describeDistance(MAX_DEFAULT_SLACK_DISTANCE_KM)}`,
+    flowStationId: `The nearest. Beyond ${describeDistance(MAX_DEFAULT_SLACK_DISTANCE_KM)}, plans take slack from high and low water`,
   };
 
   function pickStation(field: StationField, stationId: string | undefined) {
