@@ -33,7 +33,7 @@ export const WEATHER_ROW_NAMES = [
 
 export type DataRowName = (typeof WEATHER_ROW_NAMES)[number] | 'flow';
 
-export interface Layout {
+export interface SceneLayout {
   height: number;
   hours: Row;
   sky: Row;

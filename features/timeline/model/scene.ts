@@ -3,7 +3,7 @@ import type { SiteConditions } from '~/features/forecast';
 import type { Formatter } from '~/lib/format';
 import type { Palette } from '~/lib/theme/palette';
 import type { Interval } from '~/lib/time';
-import type { Layout } from './layout';
+import type { SceneLayout } from './layout';
 import type { Point, Shape } from './shape';
 
 /** Hours to mark along the foot of the sky, such as a species' prime time. */
@@ -16,7 +16,7 @@ export interface Highlight {
 
 export interface SceneOptions {
   conditions: SiteConditions;
-  layout: Layout;
+  layout: SceneLayout;
   formatter: Formatter;
   palette: Palette;
   /** Decides which way round the moon is drawn. */

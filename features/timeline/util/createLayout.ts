@@ -3,7 +3,7 @@ import {
   ROW_HEIGHTS,
   WEATHER_ROW_NAMES,
   type DataRowName,
-  type Layout,
+  type SceneLayout,
 } from '../model/layout';
 
 /** Within the forecast a missing value is a dash; beyond it, only the sky and tide are drawn. */
@@ -20,10 +20,13 @@ export function getMinLayoutHeight(rowNames: readonly DataRowName[]): number {
 }
 
 /** Stacks the rows. The sky takes whatever `availableHeight` leaves over. */
-export function createLayout(rowNames: readonly DataRowName[], availableHeight: number): Layout {
+export function createLayout(
+  rowNames: readonly DataRowName[],
+  availableHeight: number,
+): SceneLayout {
   const spareHeight = Math.max(0, availableHeight - getMinLayoutHeight(rowNames));
   const sky = { top: ROW_HEIGHTS.hours, height: MIN_SKY_HEIGHT + spareHeight };
-  const dataRows: Layout['dataRows'] = [];
+  const dataRows: SceneLayout['dataRows'] = [];
   let top = sky.top + sky.height;
   for (const name of rowNames) {
     dataRows.push({ name, top, height: ROW_HEIGHTS[name] });
