@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { CheckIndicator } from './check-indicator';
 import { ListRow, type ListRowProps } from './list-row';
 
@@ -5,12 +6,17 @@ export interface CheckboxRowProps extends Omit<ListRowProps, 'trailing' | 'isSel
   isChecked: boolean;
 }
 
+/** Only the box dims when disabled, since the text is still needed to choose between rows. */
 export function CheckboxRow({ isChecked, ...props }: CheckboxRowProps) {
   return (
     <ListRow
       role='checkbox'
       aria-checked={isChecked}
-      trailing={<CheckIndicator isChecked={isChecked} />}
+      trailing={
+        <View className={props.disabled ? 'opacity-30' : undefined}>
+          <CheckIndicator isChecked={isChecked} />
+        </View>
+      }
       {...props}
     />
   );

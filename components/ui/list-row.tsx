@@ -33,7 +33,6 @@ export function ListRow({
       className={mergeClasses(
         'min-h-12 flex-row items-center gap-3 rounded-xl px-3 py-2',
         isSelected && 'bg-accent',
-        props.disabled && 'opacity-50',
         className,
       )}
       {...props}

@@ -7,13 +7,15 @@ import { useSavedMarks } from '../../hooks/useSavedMarks';
 export function GpxRows({ onImport }: { onImport: () => void }) {
   const marks = useSavedMarks();
   const exportGpx = useGpxExport();
+  const hasMarks = marks.length > 0;
   return (
     <>
       <ListRow icon={FileDown} title='Import GPX' onPress={onImport} />
       <ListRow
         icon={FileUp}
         title='Export GPX'
-        disabled={marks.length === 0}
+        disabled={!hasMarks}
+        className={hasMarks ? undefined : 'opacity-50'}
         onPress={() => exportGpx(marks)}
       />
     </>
